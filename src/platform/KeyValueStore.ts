@@ -1,0 +1,6 @@
+/** Persistent storage for small strings. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeAllItems(): Promise<void>;
+}
