@@ -1,0 +1,8 @@
+import { createContext, use } from 'react';
+import { THEMES, type Theme } from './Theme';
+
+export const ThemeContext = createContext<Theme>(THEMES.light);
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
