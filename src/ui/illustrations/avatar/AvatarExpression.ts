@@ -1,0 +1,5 @@
+export type AvatarExpression = 'idle' | 'happy' | 'asleep' | 'puzzled';
+
+export interface ExpressionProps {
+  expression: AvatarExpression;
+}
