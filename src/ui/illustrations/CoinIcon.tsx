@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Circle, Path } from 'react-native-svg';
+import { Circle } from 'react-native-svg';
 import { DecorativeSvg } from './DecorativeSvg';
 import { PALETTE } from './illustrationPalette';
+import { Sparkle } from './Sparkle';
 
 const DEFAULT_SIZE = 18;
 
@@ -11,7 +12,7 @@ export function CoinIcon({ size = DEFAULT_SIZE }: { size?: number }): ReactEleme
     <DecorativeSvg width={size} height={size} viewBox="0 0 20 20">
       <Circle cx={10} cy={10} r={9} fill={PALETTE.gold} stroke={PALETTE.goldDark} strokeWidth={1.6} />
       <Circle cx={10} cy={10} r={6.4} fill={PALETTE.goldLight} />
-      <Path d="M10 5.2q.9 3.9 4.8 4.8-3.9.9-4.8 4.8-.9-3.9-4.8-4.8 3.9-.9 4.8-4.8z" fill={PALETTE.goldDark} />
+      <Sparkle x={10} y={10} radius={4.8} colour={PALETTE.goldDark} />
     </DecorativeSvg>
   );
 }

@@ -28,6 +28,6 @@ export const PALETTE = {
   highlight: 'rgba(255, 255, 255, 0.55)',
   clearLens: 'rgba(255, 255, 255, 0.18)',
   pinkLens: 'rgba(255, 170, 205, 0.45)',
-  goldLens: 'rgba(255, 226, 120, 0.45)',
+  purpleLens: 'rgba(150, 120, 255, 0.45)',
   darkLens: 'rgba(38, 44, 74, 0.82)',
 } as const;

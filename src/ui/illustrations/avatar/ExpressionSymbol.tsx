@@ -11,7 +11,7 @@ export function ExpressionSymbol({ expression }: ExpressionProps): ReactElement 
     case 'puzzled':
       return (
         <Stroke
-          d="M101 20c2-7 13-5 12 2-.6 4.500-6.500 4-7.500 9.500M104.300 37.500v.1"
+          d="M101 20c2-7 13-5 12 2-.6 4.5-6.5 4-7.5 9.5M104.3 37.5v.1"
           colour={PALETTE.blueLight}
           width={3.2}
         />

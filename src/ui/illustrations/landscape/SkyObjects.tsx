@@ -13,9 +13,9 @@ const CELESTIAL_BODY_Y: Record<TimeOfDay, number> = {
 };
 
 const PATHS = {
-  crescent: 'M-1-14A14 14 0 1 0 13.500 4 11.500 11.500 0 0 1-1-14z',
+  crescent: 'M-1-14A14 14 0 1 0 13.5 4 11.5 11.5 0 0 1-1-14z',
   clouds:
-    'M172 128a6 6 0 0 1 6-8 10 10 0 0 1 18-3 7 7 0 0 1 11 5 3.200 3.200 0 0 1 1 6zM330 126a8 8 0 0 1 8-10 12.500 12.500 0 0 1 23-4 9 9 0 0 1 14 7 3.700 3.700 0 0 1 1 7z',
+    'M172 128a6 6 0 0 1 6-8 10 10 0 0 1 18-3 7 7 0 0 1 11 5 3.2 3.2 0 0 1 1 6zM330 126a8 8 0 0 1 8-10 12.5 12.5 0 0 1 23-4 9 9 0 0 1 14 7 3.7 3.7 0 0 1 1 7z',
 };
 
 /** The sun or the moon, and daytime clouds, in the coordinates of a terrain tile. */

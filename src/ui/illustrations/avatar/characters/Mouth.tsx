@@ -12,12 +12,9 @@ export function Mouth({ expression }: ExpressionProps): ReactElement {
   return (
     <>
       {expression === 'happy' && (
-        <Path
-          d="M56 68.6q2.500 0 4-2.300 1.500 2.300 4 2.300c-.3 6.500-7.700 6.500-8 0z"
-          fill={PALETTE.red}
-        />
+        <Path d="M56 68.6q2.5 0 4-2.3 1.5 2.3 4 2.3c-.3 6.5-7.7 6.5-8 0z" fill={PALETTE.red} />
       )}
-      <Stroke d="M54 67.500q3.500 3 6-1.500 2.500 4.500 6 1.500" colour={PALETTE.ink} width={1.5} />
+      <Stroke d="M54 67.5q3.5 3 6-1.5 2.5 4.5 6 1.5" colour={PALETTE.ink} width={1.5} />
     </>
   );
 }
