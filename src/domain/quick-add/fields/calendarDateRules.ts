@@ -1,0 +1,100 @@
+import { GB } from 'chrono-node/en';
+import { parseIsoDate } from '../../dates/isoDate';
+import { createPhrasePattern, MONTH, ORDINAL_SUFFIX, WEEKDAY } from '../patterns';
+import type { PhraseGroups, PhraseRule, PhraseValues, ReferenceTime } from '../Phrase';
+import type { PhraseContext } from '../phraseContext';
+import { hasPreposition, isAdverbial, isAmount, isNextToSchedule } from '../plausibility';
+import { createDateValues, DATE_PREPOSITION, findDateWithDayOfMonth, parseFutureDate } from './dateValues';
+import { findWeekdays } from './findWeekdays';
+import { isPlausibleDate } from './isPlausibleDate';
+
+const OPTIONAL_WEEKDAY = `(?:(?<weekday>${WEEKDAY}),? )?`;
+const DAY = String.raw`(?:the )?(?<day>\d{1,2})`;
+const OPTIONAL_YEAR = String.raw`(?:,? (?<year>(?:19|20)\d\d))?`;
+
+export const CALENDAR_DATE_RULES: readonly PhraseRule[] = [
+  {
+    // "3rd of June", "Thu 3 Jun 2027"
+    field: 'date',
+    pattern: createPhrasePattern(
+      `${OPTIONAL_WEEKDAY}${DAY}${ORDINAL_SUFFIX}? ?(?:of )?(?<month>${MONTH})${OPTIONAL_YEAR}`,
+      DATE_PREPOSITION,
+    ),
+    parseValues: parseMonthNameDate,
+    isPlausible: isPlausibleDate,
+  },
+  {
+    // "June 3", "Sept. 3rd, 2027"
+    field: 'date',
+    pattern: createPhrasePattern(
+      `${OPTIONAL_WEEKDAY}(?<month>${MONTH})[.]? ${DAY}${ORDINAL_SUFFIX}?${OPTIONAL_YEAR}`,
+      DATE_PREPOSITION,
+    ),
+    parseValues: parseMonthNameDate,
+    isPlausible: isPlausibleDate,
+  },
+  {
+    // "on the 1st", "Friday 14th"
+    field: 'date',
+    pattern: createPhrasePattern(
+      `${OPTIONAL_WEEKDAY}${DAY}${ORDINAL_SUFFIX}(?: of the month)?`,
+      DATE_PREPOSITION,
+    ),
+    parseValues: parseOrdinalDate,
+    isPlausible: isPlausibleOrdinalDate,
+  },
+  {
+    // "2027-06-03", "3/6/27", "3.6.2027"
+    field: 'date',
+    pattern: createPhrasePattern(
+      String.raw`20\d\d-\d\d-\d\d|\d\d?[/.-]\d\d?[/.-]20\d\d|\d\d?/\d\d?/\d\d`,
+      DATE_PREPOSITION,
+    ),
+    parseValues: parseNumericDate,
+    isPlausible: isPlausibleDate,
+  },
+  {
+    // "on 3/6"
+    field: 'date',
+    pattern: createPhrasePattern(String.raw`(?!24/7)\d\d?/\d\d?`, DATE_PREPOSITION),
+    parseValues: parseNumericDate,
+    isPlausible: isPlausibleDayAndMonth,
+  },
+];
+
+function parseMonthNameDate(
+  { day = '', month = '', year = '' }: PhraseGroups,
+  { today }: ReferenceTime,
+): PhraseValues | null {
+  return createDateValues(parseFutureDate(`${day} ${month} ${year}`.trim(), today));
+}
+
+/** Returns null when the weekday contradicts the day, as in most months for "Friday the 13th". */
+function parseOrdinalDate(
+  { day, weekday = '' }: PhraseGroups,
+  { today }: ReferenceTime,
+): PhraseValues | null {
+  const date = findDateWithDayOfMonth(Number(day), today);
+  if (date === null) return null;
+  const isOnWeekday = findWeekdays(weekday).every(
+    (typedWeekday) => typedWeekday === parseIsoDate(date).getDay(),
+  );
+  return isOnWeekday ? createDateValues(date) : null;
+}
+
+/** Reads the day before the month, unless only the other order is valid. */
+function parseNumericDate({ body = '' }: PhraseGroups, { today }: ReferenceTime): PhraseValues | null {
+  return createDateValues(parseFutureDate(body, today, GB));
+}
+
+function isPlausibleOrdinalDate(context: PhraseContext): boolean {
+  const hasWeekday = findWeekdays(context.phraseText).length > 0;
+  return isPlausibleDate(context) && (hasPreposition(context) || hasWeekday || isNextToSchedule(context));
+}
+
+/** Without a preposition, a time or a leading zero, "3/4" is a fraction. */
+function isPlausibleDayAndMonth(context: PhraseContext): boolean {
+  const hasLeadingZero = /\b0\d/.test(context.phraseText);
+  const hasTime = context.adjacentFields.includes('time') && !context.adjacentFields.includes('date');
+  return isAdverbial(context) && !isAmount(context) && (hasPreposition(context) || hasLeadingZero || hasTime);
+}

@@ -1,0 +1,62 @@
+import { FULL_WEEKDAY, MONTH, ORDINAL_SUFFIX, TOMORROW } from '../patterns';
+import type { PhraseContext } from '../phraseContext';
+import {
+  hasInnerCapital,
+  hasPreposition,
+  isAdverbial,
+  isAdverbialOrLeading,
+  isAfterProperNoun,
+  isAmount,
+  isCapitalised,
+  isDetachable,
+  isNextToSchedule,
+} from '../plausibility';
+
+const DATE_AT_END = new RegExp(
+  String.raw`\b(?:${FULL_WEEKDAY}|${TOMORROW}|\d\d?${ORDINAL_SUFFIX}? ${MONTH}|${MONTH} \d\d?${ORDINAL_SUFFIX}?)(?: \d{4})? $`,
+  'i',
+);
+const CLOCK_WORD = /clock|past|morning|afternoon|evening|night/i;
+
+export function isPlausibleTime(context: PhraseContext): boolean {
+  // In "Move the call to Friday 3pm" the time belongs to a date that stays in the title.
+  if (DATE_AT_END.test(context.textBefore) && !isNextToSchedule(context)) return false;
+  const isMarked = hasPreposition(context) || isNextToSchedule(context);
+  return isMarked ? isDetachable(context) : isAdverbialOrLeading(context);
+}
+
+/** Rejects verses, prices, paces and versions: "John 3:16", "Pay 12.50", "at 5:30 pace". */
+export function isPlausibleDigitalTime(context: PhraseContext): boolean {
+  const { phraseText, previousWord } = context;
+  if (!isPlausibleTime(context) || !isAdverbialOrLeading(context)) return false;
+  if (phraseText.includes('.')) {
+    return hasPreposition(context) ? !isAmount(context) : previousWord === '' && isNextToSchedule(context);
+  }
+  const isTypicalTime = /\d\d:|:\d[05]/.test(phraseText);
+  return isTypicalTime || hasPreposition(context) || previousWord === '';
+}
+
+/** A number alone is an hour only after "at" or "by", or with a word such as "o'clock". */
+export function isPlausibleHour(context: PhraseContext): boolean {
+  if (!isPlausibleTime(context)) return false;
+  if (/clock/i.test(context.phraseText)) return isAdverbial(context);
+  if (!hasPreposition(context)) return false;
+  if (CLOCK_WORD.test(context.phraseText)) return true;
+  const isAfterSchedule = context.previousWord === '' && isNextToSchedule(context);
+  return isAfterSchedule ? isAdverbialOrLeading(context) : isAdverbial(context) && !isAmount(context);
+}
+
+/** Rejects "High Noon", "Before Midnight" and "midnight snack". */
+export function isPlausibleNamedTime(context: PhraseContext): boolean {
+  const isName =
+    (isCapitalised(context.phraseText) && context.previousWord !== '') ||
+    (hasInnerCapital(context) && isAfterProperNoun(context));
+  const isMarked = hasPreposition(context) || isNextToSchedule(context);
+  return isMarked && !isName && isPlausibleTime(context) && isAdverbialOrLeading(context);
+}
+
+/** After a quantity, a duration is a target: "Run 5k in 30 minutes". */
+export function isPlausibleDelay(context: PhraseContext): boolean {
+  const isAfterQuantity = /\d\w*(?: \w+)? $/.test(context.textBefore);
+  return isAdverbialOrLeading(context) && !isAfterQuantity && !hasInnerCapital(context);
+}

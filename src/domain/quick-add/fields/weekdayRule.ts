@@ -1,0 +1,54 @@
+import { createPhrasePattern, createWordPattern, DAY_PERIOD, WEEKDAY } from '../patterns';
+import type { PhraseGroups, PhraseRule, PhraseValues, ReferenceTime } from '../Phrase';
+import type { PhraseContext } from '../phraseContext';
+import { hasPreposition, isAfterProperNoun, isCapitalised } from '../plausibility';
+import { createDateValues, DATE_PREPOSITION, parseFutureDate } from './dateValues';
+import { isPlausibleDate } from './isPlausibleDate';
+
+/** Words that form a name with a weekday. Capitals cannot tell "Black Friday" from "Call Sam Friday". */
+const NAMING_MODIFIER = createWordPattern(`
+  black blue cyber good holy easter palm ash shrove maundy whit mothering remembrance holiday super fat
+  giving casual freaky manic bloody ruby taco pancake patch happy`);
+const HOMOGRAPH = createWordPattern('sat sun wed weds');
+const PARTICIPLE_MODIFIER = createWordPattern('get got getting newly just has have had been being');
+const ACRONYM = /\b(?:SAT|SUN)$/;
+const CAPITALISED_DAY_PERIOD = / (?:Morning|Afternoon|Evening|Night)$/;
+
+export const WEEKDAY_RULE: PhraseRule = {
+  field: 'date',
+  pattern: createPhrasePattern(
+    `(?:(?:this coming|this|coming|next week(?: on)?|next|nxt) )?(?<weekday>${WEEKDAY})` +
+      `(?: (?:this|next) week)?(?: ${DAY_PERIOD})?`,
+    DATE_PREPOSITION,
+  ),
+  parseValues: parseWeekdayDate,
+  isPlausible: (context) => isPlausibleDate(context) && !isPartOfName(context) && !isOrdinaryWord(context),
+};
+
+function parseWeekdayDate(
+  { body = '', weekday = '' }: PhraseGroups,
+  { today }: ReferenceTime,
+): PhraseValues | null {
+  const modifier = /ne?xt/i.test(body) ? 'next' : 'this';
+  const abbreviation = weekday.slice(0, 'mon'.length);
+  return createDateValues(parseFutureDate(`${modifier} ${abbreviation}`, today), 'weekday');
+}
+
+function isPartOfName(context: PhraseContext): boolean {
+  const { phraseText, previousWord } = context;
+  if (hasPreposition(context) || /^(?:this|next) /.test(phraseText)) return false;
+  return NAMING_MODIFIER.test(previousWord) || CAPITALISED_DAY_PERIOD.test(phraseText);
+}
+
+/** True for "full sun", "get wed" and "retake SAT". */
+function isOrdinaryWord(context: PhraseContext): boolean {
+  const { phraseText, previousWord, nextWord, adjacentFields } = context;
+  if (adjacentFields.includes('time')) return false;
+  if (ACRONYM.test(phraseText)) return true;
+  if (!HOMOGRAPH.test(phraseText)) return false;
+  if (adjacentFields.includes('date')) return true;
+  if (/^sun$/i.test(phraseText)) {
+    return !isCapitalised(phraseText) || context.isBeforeTitle || isAfterProperNoun(context);
+  }
+  return PARTICIPLE_MODIFIER.test(previousWord) || (nextWord !== '' && !isCapitalised(phraseText));
+}
