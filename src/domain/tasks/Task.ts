@@ -54,3 +54,24 @@ export interface Task extends TaskFields {
   createdAt: IsoInstant;
   updatedAt: IsoInstant;
 }
+
+/** A task as lists outside its outline show it. */
+export interface TaskListItem extends Task {
+  parentTitle: string | null;
+}
+
+export const OPEN_STATUS_FIELDS = {
+  status: 'open',
+  completedAt: null,
+  completedDate: null,
+  cancelledAt: null,
+} satisfies Partial<Task>;
+
+export const UNSCHEDULED_FIELDS = {
+  dueDate: null,
+  dueTime: null,
+  reminderOffsetMin: null,
+  repeatRule: null,
+  repeatAnchorDate: null,
+  plannedAt: null,
+} satisfies Partial<Task>;

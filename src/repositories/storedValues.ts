@@ -1,0 +1,45 @@
+import * as v from 'valibot';
+import { IsoInstantSchema } from '../domain/dates/dateSchemas';
+import { DEFAULT_SETTINGS, type Settings, SettingsSchema } from '../domain/settings/Settings';
+import type { Entitlement } from '../domain/subscription/Entitlement';
+import type { KeyValueStore } from '../platform/KeyValueStore';
+
+/** A typed JSON value in the key-value store. */
+export interface StoredValue<Value> {
+  key: string;
+  schema: v.GenericSchema<unknown, Value>;
+  defaultValue: Value;
+}
+
+export const STORED_SETTINGS: StoredValue<Settings> = {
+  key: 'settings',
+  schema: SettingsSchema,
+  defaultValue: DEFAULT_SETTINGS,
+};
+
+export const STORED_ENTITLEMENT: StoredValue<Entitlement | null> = {
+  key: 'entitlement',
+  schema: v.object({
+    isPro: v.boolean(),
+    expiresAt: v.nullable(IsoInstantSchema),
+    lastCheckedAt: IsoInstantSchema,
+  }),
+  defaultValue: null,
+};
+
+/** Resolves with the default when the key is missing. Rejects when its value is corrupt. */
+export async function readStoredValue<Value>(
+  store: KeyValueStore,
+  { key, schema, defaultValue }: StoredValue<Value>,
+): Promise<Value> {
+  const text = await store.getItem(key);
+  return text === null ? defaultValue : v.parse(schema, JSON.parse(text));
+}
+
+export function writeStoredValue<Value>(
+  store: KeyValueStore,
+  { key }: StoredValue<Value>,
+  value: Value,
+): Promise<void> {
+  return store.setItem(key, JSON.stringify(value));
+}

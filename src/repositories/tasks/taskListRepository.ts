@@ -1,0 +1,52 @@
+import type { IsoDate } from '../../domain/dates/isoDate';
+import type { TaskListItem } from '../../domain/tasks/Task';
+import type { SqlExecutor, SqlValue } from '../../platform/Database';
+import { IS_IN_ACTIVE_AREA, parseTaskRow, TASK_COLUMNS, type TaskRow } from './taskTable';
+
+/** Priority (high first), then time (untimed last), then the order of creation. */
+export const DAY_ORDER = `
+  CASE tasks.priority WHEN 'high' THEN 0 WHEN 'med' THEN 1 WHEN 'low' THEN 2 ELSE 3 END,
+  tasks.dueTime NULLS LAST, tasks.createdAt, tasks.rowid`;
+
+/** Runs `SELECT … FROM tasks` followed by `clauses`, adding each task's parent title. */
+export async function selectTaskListItems(
+  executor: SqlExecutor,
+  clauses: string,
+  parameters: readonly SqlValue[] = [],
+): Promise<TaskListItem[]> {
+  const rows = await executor.selectRows<TaskRow & Pick<TaskListItem, 'parentTitle'>>(
+    `SELECT ${TASK_COLUMNS}, (SELECT title FROM tasks AS parent WHERE parent.id = tasks.parentId) AS parentTitle
+     FROM tasks ${clauses}`,
+    parameters,
+  );
+  return rows.map((row) => ({ ...parseTaskRow(row), parentTitle: row.parentTitle }));
+}
+
+/** Returns open overdue tasks, non-cancelled tasks due `today`, and overdue tasks completed `today`. */
+export function selectTodayTasks(executor: SqlExecutor, today: IsoDate): Promise<TaskListItem[]> {
+  return selectTaskListItems(
+    executor,
+    `WHERE rowid IN (
+       SELECT rowid FROM tasks INDEXED BY openTasksByDueDate WHERE status = 'open' AND dueDate < ?
+       UNION ALL SELECT rowid FROM tasks INDEXED BY tasksByDueDate WHERE dueDate = ? AND status <> 'cancelled'
+       UNION ALL SELECT rowid FROM tasks INDEXED BY tasksByCompletedDate
+       WHERE completedDate = ? AND dueDate < completedDate
+     ) AND ${IS_IN_ACTIVE_AREA}
+     ORDER BY ${DAY_ORDER}`,
+    [today, today, today],
+  );
+}
+
+/** Returns the `limit` open tasks of `areaId` that are due first. */
+export function selectNextTasks(
+  executor: SqlExecutor,
+  areaId: string,
+  limit: number,
+): Promise<TaskListItem[]> {
+  return selectTaskListItems(
+    executor,
+    `INDEXED BY openTasksByArea WHERE status = 'open' AND areaId = ?
+     ORDER BY dueDate NULLS LAST, ${DAY_ORDER} LIMIT ?`,
+    [areaId, limit],
+  );
+}
