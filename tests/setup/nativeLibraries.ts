@@ -8,5 +8,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// The static entry has the same glyphs and skips the asynchronous font load.
+jest.mock('@react-native-vector-icons/feather', () =>
+  jest.requireActual('@react-native-vector-icons/feather/static'),
+);
 
 setUpTests();

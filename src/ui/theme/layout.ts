@@ -1,6 +1,9 @@
 export const layout = {
   borderWidth: 1,
   minTouchTarget: 44,
+  /** The drawn height of a chip or a small button, centred in its touch target. */
+  compactControlSize: 36,
+  controlHeight: 52,
   minRowHeight: 56,
   dividerInset: 52,
   tabBarHeight: 60,

@@ -36,3 +36,6 @@ export const textVariants = {
 export type TextVariant = keyof typeof textVariants;
 
 export const MAX_FONT_SCALE = 2;
+
+/** Header titles share a row with buttons and scale less, as in the system's own navigation bars. */
+export const MAX_HEADER_FONT_SCALE = 1.35;

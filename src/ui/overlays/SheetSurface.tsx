@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../primitives/useAnnouncement';
+import { useActiveSheet } from './overlayStore';
+
+interface SheetSurfaceProps {
+  sheetId: string;
+  title: string;
+  children: ReactNode;
+}
+
+/** Blocks touches and screen readers while the sheet is covered or closing, so a second tap does nothing. */
+export function SheetSurface({ sheetId, title, children }: SheetSurfaceProps): ReactElement {
+  const activeSheet = useActiveSheet(sheetId);
+  useAnnouncement(title);
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-hidden={!activeSheet}
+      onAccessibilityEscape={activeSheet?.requestClose}
+      style={[styles.surface, !activeSheet && styles.inactive]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { flex: 1, overflow: 'hidden' },
+  inactive: { pointerEvents: 'none' },
+});

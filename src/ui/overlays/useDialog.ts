@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import type { ButtonVariant } from '../primitives/Button';
+import { useOverlayStore, type OverlayStore } from './overlayStore';
+
+interface DialogText {
+  title: string;
+  message?: string;
+}
+
+interface DialogOptions<Value> extends DialogText {
+  /** Drawn from top to bottom. `variant` defaults to `secondary`. */
+  actions: readonly { label: string; value: Value; variant?: ButtonVariant }[];
+}
+
+interface ConfirmationOptions extends DialogText {
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface DialogControls {
+  /** Resolves with the chosen action's value, or with null when dismissed or replaced by another dialog. */
+  showDialog: <const Value>(options: DialogOptions<Value>) => Promise<Value | null>;
+  /** Shows a two-button dialog, and resolves with true only when the user confirms. */
+  showConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
+}
+
+function createDialogControls(store: OverlayStore): DialogControls {
+  function showDialog<Value>({ actions, ...text }: DialogOptions<Value>): Promise<Value | null> {
+    store.getState().dialog?.requestClose();
+    Keyboard.dismiss();
+    return new Promise((resolve) => {
+      function closeDialog(value: Value | null): void {
+        store.setState({ dialog: null });
+        resolve(value);
+      }
+      const buttons = actions.map(({ label, value, variant = 'secondary' }) => ({
+        label,
+        variant,
+        onPress: () => closeDialog(value),
+      }));
+      store.setState({ dialog: { ...text, buttons, requestClose: () => closeDialog(null) } });
+    });
+  }
+
+  async function showConfirmation({
+    confirmLabel,
+    cancelLabel = 'Cancel',
+    isDestructive = false,
+    ...text
+  }: ConfirmationOptions): Promise<boolean> {
+    const isConfirmed = await showDialog({
+      ...text,
+      actions: [
+        { label: confirmLabel, value: true, variant: isDestructive ? 'danger' : 'primary' },
+        { label: cancelLabel, value: false },
+      ],
+    });
+    return isConfirmed ?? false;
+  }
+
+  return { showDialog, showConfirmation };
+}
+
+/** The returned functions are referentially stable, and calling them does not re-render the caller. */
+export function useDialog(): DialogControls {
+  const store = useOverlayStore();
+  const [controls] = useState(() => createDialogControls(store));
+  return controls;
+}

@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { spacing } from '../theme/spacing';
+import { Typography } from './Typography';
+
+interface ActionFooterProps {
+  /** A short note above the action. */
+  caption?: string;
+  children: ReactNode;
+}
+
+/** Holds a screen's main action above the bottom inset or the keyboard. Render it last in `Screen`. */
+export function ActionFooter({ caption, children }: ActionFooterProps): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      style={[styles.footer, { paddingBottom: bottom + spacing.md }]}
+    >
+      {caption !== undefined && (
+        <Typography variant="caption" tone="secondary" align="center">
+          {caption}
+        </Typography>
+      )}
+      {children}
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colours }) => ({
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: colours.background,
+  },
+}));

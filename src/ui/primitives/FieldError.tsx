@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { Typography } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
+
+export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
+  return (
+    <Typography role="alert" variant="caption" weight="medium" tone="danger">
+      {message}
+    </Typography>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { layout } from '../theme/layout';
+import { motion } from '../theme/motion';
+import { useSpringTransition } from '../theme/useSpringTransition';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+interface PressableBaseProps extends Omit<
+  PressableProps,
+  'children' | 'style' | 'disabled' | 'onPressIn' | 'onPressOut'
+> {
+  /** The name that a screen reader announces. */
+  label: string;
+  /** `highlight` tints a full-width row and mounts no animated component. */
+  feedback?: 'scale' | 'highlight';
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function PressableBase({
+  label,
+  feedback = 'scale',
+  isDisabled = false,
+  style,
+  ...pressableProps
+}: PressableBaseProps): ReactElement {
+  const styles = useStyles();
+  const transition = useSpringTransition();
+  const [isPressed, setIsPressed] = useState(false);
+  const sharedProps = {
+    role: 'button',
+    'aria-label': label,
+    disabled: isDisabled,
+    onPressIn: () => setIsPressed(true),
+    onPressOut: () => setIsPressed(false),
+    ...pressableProps,
+  } satisfies PressableProps;
+  const baseStyle = [styles.target, style, isDisabled && styles.disabled];
+
+  if (feedback === 'highlight') {
+    return <Pressable {...sharedProps} style={[baseStyle, isPressed && styles.highlighted]} />;
+  }
+  const pressedStyle = transition ? [styles.dimmed, styles.scaled] : styles.dimmed;
+  return (
+    <AnimatedPressable
+      {...sharedProps}
+      style={[styles.unscaled, baseStyle, transition, isPressed && pressedStyle]}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colours }) => ({
+  target: { minWidth: layout.minTouchTarget, minHeight: layout.minTouchTarget },
+  disabled: { opacity: 0.45 },
+  highlighted: { backgroundColor: colours.pressedOverlay },
+  dimmed: { opacity: 0.8 },
+  unscaled: { transform: [{ scale: 1 }] },
+  scaled: { transform: [{ scale: motion.pressedScale }] },
+}));

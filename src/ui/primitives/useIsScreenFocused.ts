@@ -1,0 +1,18 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useSyncExternalStore } from 'react';
+
+/** Like `useIsFocused`, but returns true instead of throwing for a screen outside the navigator. */
+export function useIsScreenFocused(): boolean {
+  const navigation = use(NavigationContext);
+
+  function subscribeToFocus(onChange: () => void): () => void {
+    const removeFocusListener = navigation?.addListener('focus', onChange);
+    const removeBlurListener = navigation?.addListener('blur', onChange);
+    return () => {
+      removeFocusListener?.();
+      removeBlurListener?.();
+    };
+  }
+
+  return useSyncExternalStore(subscribeToFocus, () => navigation?.isFocused() ?? true);
+}
