@@ -1,5 +1,5 @@
-import { type AreaName, findAreaPhrases } from './fields/findAreaPhrases';
 import { CALENDAR_DATE_RULES } from './fields/calendarDateRules';
+import { type AreaName, findAreaPhrases } from './fields/findAreaPhrases';
 import { PRIORITY_RULES } from './fields/priorityRules';
 import { RELATIVE_DATE_RULES } from './fields/relativeDateRules';
 import { REMINDER_RULES } from './fields/reminderRules';
@@ -7,8 +7,8 @@ import { REPEAT_RULES } from './fields/repeatRules';
 import { TIME_RULES } from './fields/timeRules';
 import { WEEKDAY_RULE } from './fields/weekdayRule';
 import type { Phrase, PhraseRule, ReferenceTime } from './Phrase';
-import { getPhraseContext } from './phraseContext';
-import { isQuoted } from './plausibility';
+import { areAdjacent, getPhraseContext } from './phraseContext';
+import { isInMediaTitle, isQuoted } from './plausibility';
 
 const PHRASE_RULES: readonly PhraseRule[] = [
   ...REMINDER_RULES,
@@ -20,13 +20,19 @@ const PHRASE_RULES: readonly PhraseRule[] = [
   ...PRIORITY_RULES,
 ];
 
+/** A text with more candidates is a list or a timetable, and checking contexts takes quadratic time. */
+const MAX_CANDIDATE_COUNT = 12;
+
 /** Returns the first plausible phrase of each field, in text order. */
 export function findPhrases(text: string, reference: ReferenceTime, areas: readonly AreaName[]): Phrase[] {
-  const candidates = [
+  const candidates = removeOverlaps([
     ...findAreaPhrases(text, areas),
     ...PHRASE_RULES.flatMap((rule) => applyRule(rule, text, reference)),
-  ];
-  const phrases = removeImplausiblePhrases(text, removeOverlaps(candidates));
+  ]);
+  if (candidates.length > MAX_CANDIDATE_COUNT) return [];
+
+  const plausiblePhrases = removeImplausiblePhrases(text, candidates);
+  const phrases = removeImplausiblePhrases(text, removeLists(text, plausiblePhrases));
   return phrases.filter((phrase) => phrase === phrases.find(({ field }) => field === phrase.field));
 }
 
@@ -54,7 +60,17 @@ function removeOverlaps(candidates: readonly Phrase[]): Phrase[] {
 function removeImplausiblePhrases(text: string, candidates: readonly Phrase[]): Phrase[] {
   const phrases = candidates.filter((candidate) => {
     const context = getPhraseContext(text, candidate, candidates);
-    return !isQuoted(context) && candidate.isPlausible(context);
+    return !isQuoted(context) && !isInMediaTitle(context) && candidate.isPlausible(context);
   });
   return phrases.length === candidates.length ? phrases : removeImplausiblePhrases(text, phrases);
+}
+
+/** A field holds one value, so a list such as "8am, 2pm, 8pm" stays in the title. */
+function removeLists(text: string, phrases: readonly Phrase[]): Phrase[] {
+  return phrases.filter(
+    (phrase) =>
+      !phrases.some(
+        (other) => other !== phrase && other.field === phrase.field && areAdjacent(text, phrase, other),
+      ),
+  );
 }

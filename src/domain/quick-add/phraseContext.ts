@@ -13,7 +13,7 @@ export interface PhraseContext {
   nextWord: string;
   /** True when only punctuation and other phrases precede the phrase. */
   isBeforeTitle: boolean;
-  /** The fields of the phrases directly before and after it. */
+  /** The fields, other than its own, of the phrases directly before and after it. */
   adjacentFields: QuickAddField[];
 }
 
@@ -36,7 +36,7 @@ export function getPhraseContext(
     nextWord: splitWords(textAfter.split(CLAUSE_BOUNDARY)[0])[0] ?? '',
     isBeforeTitle: WITHOUT_WORDS.test(textBefore),
     adjacentFields: allPhrases
-      .filter((other) => other !== phrase && WITHOUT_WORDS.test(getTextBetween(text, phrase, other)))
+      .filter((other) => other.field !== phrase.field && areAdjacent(text, phrase, other))
       .map(({ field }) => field),
   };
 }
@@ -46,6 +46,6 @@ function splitWords(clause = ''): string[] {
   return clause.split(/\s+/).filter((word) => /[\p{L}\p{N}&/]/u.test(word));
 }
 
-function getTextBetween(text: string, first: QuickAddMatch, second: QuickAddMatch): string {
-  return text.slice(Math.min(first.end, second.end), Math.max(first.start, second.start));
+export function areAdjacent(text: string, first: QuickAddMatch, second: QuickAddMatch): boolean {
+  return WITHOUT_WORDS.test(text.slice(Math.min(first.end, second.end), Math.max(first.start, second.start)));
 }

@@ -24,6 +24,16 @@ export const CALENDAR_DATE_RULES: readonly PhraseRule[] = [
     isPlausible: isPlausibleDate,
   },
   {
+    // "the first of June"
+    field: 'date',
+    pattern: createPhrasePattern(
+      `the (?<day>[a-z-]{3,12}${ORDINAL_SUFFIX}) of (?<month>${MONTH})`,
+      DATE_PREPOSITION,
+    ),
+    parseValues: parseMonthNameDate,
+    isPlausible: (context) => isPlausibleDate(context) && !/the [A-Z]/.test(context.phraseText),
+  },
+  {
     // "June 3", "Sept. 3rd, 2027"
     field: 'date',
     pattern: createPhrasePattern(
@@ -95,6 +105,6 @@ function isPlausibleOrdinalDate(context: PhraseContext): boolean {
 /** Without a preposition, a time or a leading zero, "3/4" is a fraction. */
 function isPlausibleDayAndMonth(context: PhraseContext): boolean {
   const hasLeadingZero = /\b0\d/.test(context.phraseText);
-  const hasTime = context.adjacentFields.includes('time') && !context.adjacentFields.includes('date');
+  const hasTime = context.adjacentFields.includes('time');
   return isAdverbial(context) && !isAmount(context) && (hasPreposition(context) || hasLeadingZero || hasTime);
 }

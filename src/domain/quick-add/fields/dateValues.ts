@@ -1,12 +1,15 @@
-import { casual, type Chrono } from 'chrono-node/en';
+import { casual } from 'chrono-node/en';
 import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { setDate } from 'date-fns/setDate';
 import { type IsoDate, parseIsoDate, toIsoDate } from '../../dates/isoDate';
 import type { PhraseValues, TypedDate } from '../Phrase';
 
-export const DATE_PREPOSITION =
-  '(?:due |starting )?(?:on|by|before|for)|(?:due|deadline):?|starting(?: from)?';
+/** Omits "on", which before a relative date belongs to the verb: "Turn heating on tomorrow". */
+export const RELATIVE_DATE_PREPOSITION =
+  '(?:due )?(?:by|before|for)|(?:by )?(?:eod|end of day)|(?:is due|due|deadline):?|no later than|' +
+  'starting(?: from)?|some ?time';
+export const DATE_PREPOSITION = `(?:is )?(?:due |starting |some ?time )?on|${RELATIVE_DATE_PREPOSITION}`;
 
 export function createDateValues(
   date: IsoDate | null,
@@ -16,7 +19,7 @@ export function createDateValues(
 }
 
 /** Returns null unless the whole `expression` names a valid date on or after `today`. */
-export function parseFutureDate(expression: string, today: IsoDate, parser: Chrono = casual): IsoDate | null {
+export function parseFutureDate(expression: string, today: IsoDate, parser = casual): IsoDate | null {
   const [result] = parser.parse(expression, parseIsoDate(today), { forwardDate: true });
   if (result?.text !== expression) return null;
   const date = toIsoDate(result.date());

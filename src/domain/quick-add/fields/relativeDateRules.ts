@@ -3,11 +3,11 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { endOfYear } from 'date-fns/endOfYear';
 import { isWeekend } from 'date-fns/isWeekend';
 import { addDaysToIsoDate, type IsoDate, parseIsoDate, toIsoDate } from '../../dates/isoDate';
-import { COUNT, createPhrasePattern, DAY_PERIOD, TOMORROW } from '../patterns';
+import { COUNT, createPhrasePattern, DAY_PERIOD, TOMORROW, WEEKDAY } from '../patterns';
 import type { PhraseGroups, PhraseRule } from '../Phrase';
 import type { PhraseContext } from '../phraseContext';
 import { hasInnerCapital, isAfterProperNoun, isCapitalised, isDetachable } from '../plausibility';
-import { createDateValues, DATE_PREPOSITION, parseFutureDate } from './dateValues';
+import { createDateValues, RELATIVE_DATE_PREPOSITION, parseFutureDate } from './dateValues';
 import { isPlausibleDate } from './isPlausibleDate';
 
 const END_OF = '(?:(?:at )?the |at )?end of (?:the |this )?';
@@ -17,20 +17,23 @@ export const RELATIVE_DATE_RULES: readonly PhraseRule[] = [
     field: 'date',
     pattern: createPhrasePattern(
       `(?:later )?(?:today|tdy|tonight|tonite|this ${DAY_PERIOD})`,
-      DATE_PREPOSITION,
+      RELATIVE_DATE_PREPOSITION,
     ),
     parseValues: (_, { today }) => createDateValues(today, 'today'),
     isPlausible: (context) => isPlausibleAdverb(context) && !isEndOfName(context),
   },
   {
     field: 'date',
-    pattern: createPhrasePattern(`eod|${END_OF}day`, DATE_PREPOSITION),
+    pattern: createPhrasePattern(`eod|${END_OF}day`, RELATIVE_DATE_PREPOSITION),
     parseValues: (_, { today }) => createDateValues(today, 'today'),
-    isPlausible: (context) => isPlausiblePeriod(context) && !context.adjacentFields.includes('date'),
+    isPlausible: isPlausiblePeriod,
   },
   {
     field: 'date',
-    pattern: createPhrasePattern(`(?:first thing )?${TOMORROW}(?: ${DAY_PERIOD})?`, DATE_PREPOSITION),
+    pattern: createPhrasePattern(
+      `(?:first thing )?${TOMORROW}(?: ${DAY_PERIOD})?`,
+      RELATIVE_DATE_PREPOSITION,
+    ),
     parseValues: (_, { today }) => createDateValues(addDaysToIsoDate(today, 1), 'tomorrow'),
     isPlausible: isPlausibleAdverb,
   },
@@ -44,6 +47,18 @@ export const RELATIVE_DATE_RULES: readonly PhraseRule[] = [
     `(?<amount>${COUNT}|a) (?<unit>day|week|month|year)s? from (?:now|today)`,
     parseOffsetDate,
   ),
+  {
+    field: 'date',
+    pattern: createPhrasePattern(
+      `(?:in )?(?<amount>${COUNT}|a) (?<unit>week)s? (?:on|from) (?<start>${WEEKDAY}|tomorrow)`,
+      RELATIVE_DATE_PREPOSITION,
+    ),
+    parseValues: (groups, { today }) => {
+      const startDate = parseFutureDate(groups.start ?? '', today);
+      return createDateValues(startDate && parseOffsetDate(groups, startDate));
+    },
+    isPlausible: isPlausibleDate,
+  },
   createPeriodRule('(?:this|(?<next>next)|(?:at|on|over|by) the) weekend', parseWeekendDate),
   createPeriodRule(`${END_OF}(?<next>next )?week|eow`, ({ next = 'this ' }, today) =>
     parseFutureDate(`${next}friday`, today),
@@ -60,7 +75,7 @@ function createPeriodRule(
 ): PhraseRule {
   return {
     field: 'date',
-    pattern: createPhrasePattern(body, DATE_PREPOSITION),
+    pattern: createPhrasePattern(body, RELATIVE_DATE_PREPOSITION),
     parseValues: (groups, { today }) => createDateValues(parseDate(groups, today)),
     isPlausible: isPlausiblePeriod,
   };
@@ -78,7 +93,8 @@ function parseWeekendDate({ next }: PhraseGroups, today: IsoDate): IsoDate | nul
 
 /** A capital after the first word marks a name: "Around the World in 80 Days". */
 function isPlausiblePeriod(context: PhraseContext): boolean {
-  return isPlausibleDate(context) && !hasInnerCapital(context);
+  const isName = hasInnerCapital(context) && !/^(?:this|next|by|due) /i.test(context.phraseText);
+  return isPlausibleDate(context) && !isName;
 }
 
 /** "Today" and "tomorrow" are dates in any position, unless they start a name: "Tomorrow Never Dies". */

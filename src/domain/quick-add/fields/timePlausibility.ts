@@ -1,4 +1,4 @@
-import { FULL_WEEKDAY, MONTH, ORDINAL_SUFFIX, TOMORROW } from '../patterns';
+import { MONTH, ORDINAL_SUFFIX, TOMORROW, WEEKDAY } from '../patterns';
 import type { PhraseContext } from '../phraseContext';
 import {
   hasInnerCapital,
@@ -13,7 +13,7 @@ import {
 } from '../plausibility';
 
 const DATE_AT_END = new RegExp(
-  String.raw`\b(?:${FULL_WEEKDAY}|${TOMORROW}|\d\d?${ORDINAL_SUFFIX}? ${MONTH}|${MONTH} \d\d?${ORDINAL_SUFFIX}?)(?: \d{4})? $`,
+  String.raw`\b(?:${WEEKDAY}|${TOMORROW}|\d\d?${ORDINAL_SUFFIX}? ${MONTH}|${MONTH} \d\d?${ORDINAL_SUFFIX}?)(?: \d{4})? $`,
   'i',
 );
 const CLOCK_WORD = /clock|past|morning|afternoon|evening|night/i;
@@ -21,8 +21,14 @@ const CLOCK_WORD = /clock|past|morning|afternoon|evening|night/i;
 export function isPlausibleTime(context: PhraseContext): boolean {
   // In "Move the call to Friday 3pm" the time belongs to a date that stays in the title.
   if (DATE_AT_END.test(context.textBefore) && !isNextToSchedule(context)) return false;
-  const isMarked = hasPreposition(context) || isNextToSchedule(context);
+  const isMarked = /^(?:at |@)/i.test(context.phraseText) || isNextToSchedule(context);
   return isMarked ? isDetachable(context) : isAdverbialOrLeading(context);
+}
+
+/** "6p" is a time after a date or "at", and otherwise a price. */
+export function isPlausibleShortMeridiem(context: PhraseContext): boolean {
+  const isMarked = hasPreposition(context) ? !isAmount(context) : isAfterSchedule(context);
+  return isMarked && isPlausibleTime(context);
 }
 
 /** Rejects verses, prices, paces and versions: "John 3:16", "Pay 12.50", "at 5:30 pace". */
@@ -30,7 +36,7 @@ export function isPlausibleDigitalTime(context: PhraseContext): boolean {
   const { phraseText, previousWord } = context;
   if (!isPlausibleTime(context) || !isAdverbialOrLeading(context)) return false;
   if (phraseText.includes('.')) {
-    return hasPreposition(context) ? !isAmount(context) : previousWord === '' && isNextToSchedule(context);
+    return hasPreposition(context) ? !isAmount(context) : isAfterSchedule(context);
   }
   const isTypicalTime = /\d\d:|:\d[05]/.test(phraseText);
   return isTypicalTime || hasPreposition(context) || previousWord === '';
@@ -42,8 +48,9 @@ export function isPlausibleHour(context: PhraseContext): boolean {
   if (/clock/i.test(context.phraseText)) return isAdverbial(context);
   if (!hasPreposition(context)) return false;
   if (CLOCK_WORD.test(context.phraseText)) return true;
-  const isAfterSchedule = context.previousWord === '' && isNextToSchedule(context);
-  return isAfterSchedule ? isAdverbialOrLeading(context) : isAdverbial(context) && !isAmount(context);
+  return isAfterSchedule(context)
+    ? isAdverbialOrLeading(context)
+    : isAdverbial(context) && !isAmount(context);
 }
 
 /** Rejects "High Noon", "Before Midnight" and "midnight snack". */
@@ -57,6 +64,10 @@ export function isPlausibleNamedTime(context: PhraseContext): boolean {
 
 /** After a quantity, a duration is a target: "Run 5k in 30 minutes". */
 export function isPlausibleDelay(context: PhraseContext): boolean {
-  const isAfterQuantity = /\d\w*(?: \w+)? $/.test(context.textBefore);
+  const isAfterQuantity = /\d ?[a-z-]+ $/i.test(context.textBefore);
   return isAdverbialOrLeading(context) && !isAfterQuantity && !hasInnerCapital(context);
+}
+
+function isAfterSchedule(context: PhraseContext): boolean {
+  return context.previousWord === '' && isNextToSchedule(context);
 }

@@ -9,6 +9,7 @@ import {
   isPlausibleDigitalTime,
   isPlausibleHour,
   isPlausibleNamedTime,
+  isPlausibleShortMeridiem,
   isPlausibleTime,
 } from './timePlausibility';
 
@@ -35,6 +36,12 @@ export const TIME_RULES: readonly PhraseRule[] = [
     String.raw`(?<clock>\d\d?(?:[:.]?\d\d)?${MERIDIEM})${QUALIFIER}`,
     parseClockGroup,
     isPlausibleTime,
+  ),
+  // "tomorrow 6p"
+  createRule(
+    `(?<clock>${DIGITS})p`,
+    ({ clock = '' }) => parseClockText(`${clock}pm`),
+    isPlausibleShortMeridiem,
   ),
   // "17:00", "at 7.30"
   createRule(String.raw`(?<clock>\d\d?[:.]\d\d)${QUALIFIER}`, parseClockGroup, isPlausibleDigitalTime),

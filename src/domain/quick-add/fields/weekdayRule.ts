@@ -1,7 +1,7 @@
 import { createPhrasePattern, createWordPattern, DAY_PERIOD, WEEKDAY } from '../patterns';
 import type { PhraseGroups, PhraseRule, PhraseValues, ReferenceTime } from '../Phrase';
 import type { PhraseContext } from '../phraseContext';
-import { hasPreposition, isAfterProperNoun, isCapitalised } from '../plausibility';
+import { hasPreposition, isAfterProperNoun, isCapitalised, isNextToSchedule } from '../plausibility';
 import { createDateValues, DATE_PREPOSITION, parseFutureDate } from './dateValues';
 import { isPlausibleDate } from './isPlausibleDate';
 
@@ -11,8 +11,10 @@ const NAMING_MODIFIER = createWordPattern(`
   giving casual freaky manic bloody ruby taco pancake patch happy`);
 const HOMOGRAPH = createWordPattern('sat sun wed weds');
 const PARTICIPLE_MODIFIER = createWordPattern('get got getting newly just has have had been being');
+const CONTACT_VERB = createWordPattern('ask call email meet message phone ring tell text thank visit');
 const ACRONYM = /\b(?:SAT|SUN)$/;
 const CAPITALISED_DAY_PERIOD = / (?:Morning|Afternoon|Evening|Night)$/;
+const WEEKDAY_AT_START = new RegExp(String.raw`^,? ${WEEKDAY}\b`, 'i');
 
 export const WEEKDAY_RULE: PhraseRule = {
   field: 'date',
@@ -22,7 +24,8 @@ export const WEEKDAY_RULE: PhraseRule = {
     DATE_PREPOSITION,
   ),
   parseValues: parseWeekdayDate,
-  isPlausible: (context) => isPlausibleDate(context) && !isPartOfName(context) && !isOrdinaryWord(context),
+  isPlausible: (context) =>
+    isPlausibleDate(context) && !isPartOfName(context) && !isOrdinaryWord(context) && !isInList(context),
 };
 
 function parseWeekdayDate(
@@ -34,10 +37,16 @@ function parseWeekdayDate(
   return createDateValues(parseFutureDate(`${modifier} ${abbreviation}`, today), 'weekday');
 }
 
+function isInList({ textAfter }: PhraseContext): boolean {
+  return WEEKDAY_AT_START.test(textAfter);
+}
+
 function isPartOfName(context: PhraseContext): boolean {
   const { phraseText, previousWord } = context;
   if (hasPreposition(context) || /^(?:this|next) /.test(phraseText)) return false;
-  return NAMING_MODIFIER.test(previousWord) || CAPITALISED_DAY_PERIOD.test(phraseText);
+  const isPersonName =
+    CONTACT_VERB.test(previousWord) && /^(?:Sun|Mon|Thu)$/.test(phraseText) && !isNextToSchedule(context);
+  return isPersonName || NAMING_MODIFIER.test(previousWord) || CAPITALISED_DAY_PERIOD.test(phraseText);
 }
 
 /** True for "full sun", "get wed" and "retake SAT". */
@@ -46,7 +55,6 @@ function isOrdinaryWord(context: PhraseContext): boolean {
   if (adjacentFields.includes('time')) return false;
   if (ACRONYM.test(phraseText)) return true;
   if (!HOMOGRAPH.test(phraseText)) return false;
-  if (adjacentFields.includes('date')) return true;
   if (/^sun$/i.test(phraseText)) {
     return !isCapitalised(phraseText) || context.isBeforeTitle || isAfterProperNoun(context);
   }
