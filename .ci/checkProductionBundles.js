@@ -1,0 +1,24 @@
+// Usage: node .ci/checkProductionBundles.js <directory written by `expo export --source-maps`>
+// Fails when the iOS or Android bundle contains a module from dev/.
+const assert = require('node:assert/strict');
+const { readdirSync, readFileSync } = require('node:fs');
+const path = require('node:path');
+
+/** Returns the bundled modules as paths from the repository root, such as `/src/App.tsx`. */
+function listBundledModules(bundleDirectory) {
+  return readdirSync(bundleDirectory)
+    .filter((fileName) => fileName.endsWith('.map'))
+    .flatMap((fileName) => JSON.parse(readFileSync(path.join(bundleDirectory, fileName), 'utf8')).sources);
+}
+
+const [exportDirectory] = process.argv.slice(2);
+
+for (const platform of ['ios', 'android']) {
+  const modulePaths = listBundledModules(path.join(exportDirectory, '_expo/static/js', platform));
+  // Without this assertion, a missing map or a new path format would pass the next one unnoticed.
+  assert.ok(modulePaths.includes('/src/App.tsx'), `The ${platform} source map does not list /src/App.tsx`);
+
+  const devModulePaths = modulePaths.filter((modulePath) => modulePath.startsWith('/dev/'));
+  assert.ok(devModulePaths.length === 0, `The ${platform} bundle contains ${devModulePaths.join(', ')}`);
+  console.log(`${platform}: ${modulePaths.length} modules, none from dev/`);
+}

@@ -1,0 +1,32 @@
+import type { Page } from '@playwright/test';
+import type { ChoiceSettingName, DevSettings } from '../../dev/settings/DevSettings';
+
+const LAUNCH_TIMEOUT_MS = 90_000;
+
+/** The URL parameters of the dev entry, described in dev/README.md. */
+export interface AppSettings extends Partial<Pick<DevSettings, ChoiceSettingName>> {
+  /** A local time, such as `2027-05-11T09:00`. The clock keeps running from it. */
+  now?: string;
+  sample?: 1;
+  taskCount?: number;
+}
+
+const DEFAULT_SETTINGS: AppSettings = { now: '2027-05-11T09:00', panel: 'hidden' };
+
+function toQuery(settings: AppSettings): string {
+  return new URLSearchParams(Object.entries(settings)).toString();
+}
+
+/** Opens the app on Tuesday 11 May 2027 at 09:00. Without `sample`, the first call is a new installation. */
+export async function openApp(page: Page, settings: AppSettings = {}): Promise<void> {
+  await page.goto(`/?${toQuery({ ...DEFAULT_SETTINGS, ...settings })}`);
+  await page.getByTestId('dev-overlays').waitFor({ state: 'attached', timeout: LAUNCH_TIMEOUT_MS });
+}
+
+/** Changes `settings` in the running app, which then receives a `foreground` event. */
+export async function changeSettings(
+  page: Page,
+  settings: Omit<AppSettings, 'sample' | 'taskCount'>,
+): Promise<void> {
+  await page.evaluate((query) => window.applyDevSettings(query), toQuery(settings));
+}

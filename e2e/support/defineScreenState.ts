@@ -1,0 +1,57 @@
+import path from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './browserOptions';
+import { expect, test } from './test';
+import { waitForStableDom } from './waitForStableDom';
+
+const SCREENSHOT_DIRECTORY = path.join(__dirname, '..', '..', 'screenshots');
+const COLOUR_SCHEMES = ['light', 'dark'] as const;
+
+async function setColourScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await waitForStableDom(page);
+}
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+}
+
+async function checkAccessibility(page: Page): Promise<void> {
+  for (const scheme of COLOUR_SCHEMES) {
+    await setColourScheme(page, scheme);
+    expect.soft(await listSeriousViolations(page), `axe violations in the ${scheme} scheme`).toEqual([]);
+  }
+}
+
+async function saveScreenshots(page: Page, pathPrefix: string): Promise<void> {
+  for (const viewport of [PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT]) {
+    await page.setViewportSize(viewport);
+    for (const scheme of COLOUR_SCHEMES) {
+      await setColourScheme(page, scheme);
+      await page.screenshot({ path: `${pathPrefix}.${scheme}.${viewport.width}.png` });
+    }
+  }
+}
+
+/**
+ * Declares one state of a screen. The `accessibility` project checks it with axe, and the `screenshots`
+ * project saves it. `reachState` opens the app and ends by asserting that the state is visible.
+ */
+export function defineScreenState(name: string, reachState: (page: Page) => Promise<void>): void {
+  test(name, async ({ page }, testInfo) => {
+    await reachState(page);
+
+    if (testInfo.project.name === 'screenshots') {
+      const [specFileName = ''] = testInfo.titlePath;
+      const featureName = path.basename(specFileName, '.spec.ts');
+      const fileName = name.toLowerCase().replaceAll(/\W+/g, '-');
+      await saveScreenshots(page, path.join(SCREENSHOT_DIRECTORY, featureName, fileName));
+    } else {
+      await checkAccessibility(page);
+    }
+  });
+}

@@ -1,0 +1,39 @@
+import { defineConfig } from '@playwright/test';
+import { BROWSER_CONTEXT_OPTIONS, getLaunchOptions } from './e2e/support/browserOptions';
+
+const EXPORT_SERVER_PORT = 8090;
+const EXPORT_TIMEOUT_MS = 10 * 60_000;
+
+const runningServerUrl = process.env.E2E_BASE_URL;
+
+// Workers inherit the variable, so each run has one output directory that no concurrent run clears.
+process.env.E2E_RUN_ID ??= String(process.pid);
+
+export default defineConfig({
+  outputDir: runningServerUrl ? `test-results/run-${process.env.E2E_RUN_ID}` : 'test-results/export',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    ...BROWSER_CONTEXT_OPTIONS,
+    baseURL: runningServerUrl ?? `http://localhost:${EXPORT_SERVER_PORT}`,
+    launchOptions: getLaunchOptions(),
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'journeys', testDir: 'e2e/journeys' },
+    { name: 'accessibility', testDir: 'e2e/screens' },
+    { name: 'screenshots', testDir: 'e2e/screens' },
+  ],
+  webServer: runningServerUrl
+    ? undefined
+    : {
+        command: `npm run preview -- --port ${EXPORT_SERVER_PORT}`,
+        port: EXPORT_SERVER_PORT,
+        timeout: EXPORT_TIMEOUT_MS,
+        env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      },
+});
