@@ -1,6 +1,7 @@
 import type { CameraCapturedPicture, CameraView } from 'expo-camera';
 import type { RefObject } from 'react';
 import type { CameraHandle } from '../Camera';
+import { createSerialQueue } from '../createSerialQueue';
 import { rejectAfterTimeout, TimeoutError } from '../rejectAfterTimeout';
 import type { TemporaryFiles } from '../TemporaryFiles';
 import { logError } from './logError';
@@ -13,7 +14,7 @@ export function createCameraHandle(
   viewRef: RefObject<CameraView | null>,
   temporaryFiles: TemporaryFiles,
 ): CameraHandle {
-  let previousCapture: Promise<unknown> = Promise.resolve();
+  const captureQueue = createSerialQueue();
 
   async function capturePhotoWithTimeout(): Promise<string> {
     const pendingUri = takePicture(viewRef.current);
@@ -27,13 +28,7 @@ export function createCameraHandle(
     }
   }
 
-  return {
-    capturePhoto() {
-      const capture = previousCapture.then(capturePhotoWithTimeout);
-      previousCapture = Promise.allSettled([capture]);
-      return capture;
-    },
-  };
+  return { capturePhoto: () => captureQueue.enqueue(capturePhotoWithTimeout) };
 }
 
 async function takePicture(view: CameraView | null): Promise<string> {

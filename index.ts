@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement, type ReactElement } from 'react';
+import { App } from './src/App';
+import { createDeviceDependencies } from './src/platform/adapters/createDeviceDependencies';
+
+const dependencies = createDeviceDependencies();
+
+// `App` hides the splash screen once its first screen is ready.
+preventAutoHideAsync().catch(dependencies.logError);
+
+function Root(): ReactElement {
+  return createElement(App, { dependencies });
+}
+
+registerRootComponent(Root);
