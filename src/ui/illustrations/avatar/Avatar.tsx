@@ -14,7 +14,13 @@ interface AvatarProps {
   size: number;
 }
 
-const HEAD_ROTATION_DEGREES: Record<AvatarExpression, number> = { idle: 0, happy: 0, asleep: 3, puzzled: -7 };
+/** A tilted head is also lowered, which keeps tall ears inside the canvas. */
+const HEAD_TRANSFORMS: Record<AvatarExpression, string> = {
+  idle: 'rotate(0)',
+  happy: 'rotate(0)',
+  asleep: 'translate(0 1.5) rotate(3 60 70)',
+  puzzled: 'translate(0 2) rotate(-6 60 70)',
+};
 
 /**
  * Layers share a 120 × 120 canvas. Every character has the top of its head at (60, 24), its eyes at
@@ -27,7 +33,7 @@ export function Avatar({ cosmetics, expression = 'idle', size }: AvatarProps): R
       <Ellipse cx={61} cy={115} rx={32} ry={4} fill={PALETTE.shadow} />
       <Body />
       <Scarf />
-      <G transform={`rotate(${HEAD_ROTATION_DEGREES[expression]} 60 70)`}>
+      <G transform={HEAD_TRANSFORMS[expression]}>
         <Head expression={expression} />
         <Eyes expression={expression} />
         {Glasses && <Glasses />}

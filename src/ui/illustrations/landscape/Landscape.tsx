@@ -1,6 +1,6 @@
 import { type ReactElement, useId } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { DecorativeSvg } from '../DecorativeSvg';
 import { LANDSCAPE_PALETTE } from './landscapePalette';
 import { SkyObjects } from './SkyObjects';
@@ -17,8 +17,9 @@ interface LandscapeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-// Both are in the coordinates of a terrain tile.
+// Heights are in the coordinates of a terrain tile.
 const MIN_VISIBLE_HEIGHT = 205;
+const MIN_TALL_LAYOUT_HEIGHT = 265;
 const FADE_HEIGHT = 44;
 
 /** The terrain scales uniformly along the bottom edge and repeats in a wide frame; the sky fills the rest. */
@@ -28,19 +29,22 @@ export function Landscape({
   height,
   backgroundColour,
   style,
-}: LandscapeProps): ReactElement {
+}: LandscapeProps): ReactElement | null {
   const skyGradientId = useId();
   const fadeGradientId = useId();
+  if (width <= 0 || height <= 0) return null;
+
   const colours = LANDSCAPE_PALETTE[timeOfDay];
   const hasStars = timeOfDay === 'evening' || timeOfDay === 'night';
 
   const maxScale = height / MIN_VISIBLE_HEIGHT;
   const scale = Math.min(width / TILE_WIDTH, maxScale);
-  const tileCount = scale > 0 ? Math.ceil(width / (TILE_WIDTH * maxScale)) : 0;
+  const tileCount = Math.ceil(width / (TILE_WIDTH * maxScale));
   const tileTop = height - TILE_HEIGHT * scale;
   const mountainTop = tileTop + MOUNTAIN_TOP_Y * scale;
   const horizon = tileTop + HORIZON_Y * scale;
   const fadeTop = height - FADE_HEIGHT * scale;
+  const skyLayout = height >= MIN_TALL_LAYOUT_HEIGHT * scale ? 'tall' : 'compact';
 
   return (
     <DecorativeSvg width={width} height={height} style={style}>
@@ -60,12 +64,12 @@ export function Landscape({
       <Rect width={width} height={fadeTop} fill={`url(#${skyGradientId})`} />
       {hasStars && <Stars width={width} height={mountainTop} />}
       <G transform={`translate(0 ${tileTop}) scale(${scale})`}>
-        <SkyObjects timeOfDay={timeOfDay} />
+        <SkyObjects timeOfDay={timeOfDay} layout={skyLayout} />
         {Array.from({ length: tileCount }, (_, tileIndex) => (
           <Terrain key={tileIndex} colours={colours} tileIndex={tileIndex} />
         ))}
       </G>
-      <Rect y={fadeTop} width={width} height={height - fadeTop} fill={`url(#${fadeGradientId})`} />
+      <Path d={`M0 ${fadeTop}H${width}V${height}H0z`} fill={`url(#${fadeGradientId})`} />
     </DecorativeSvg>
   );
 }

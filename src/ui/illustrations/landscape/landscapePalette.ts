@@ -1,3 +1,4 @@
+import { COLOURS } from '../../theme/colours';
 import type { TimeOfDay } from './timeOfDay';
 
 export interface LandscapeColours {
@@ -15,7 +16,7 @@ export interface LandscapeColours {
 }
 
 /** Colours for content drawn over the sky, with a contrast of at least 4.5:1 above the mountains. */
-export interface LandscapeForeground {
+interface LandscapeForeground {
   text: string;
   buttonBackground: string;
   buttonIcon: string;
@@ -25,8 +26,8 @@ export interface LandscapeForeground {
 
 export const LANDSCAPE_PALETTE: Record<TimeOfDay, LandscapeColours> = {
   morning: {
-    skyTop: '#B5D9F0',
-    skyMiddle: '#F3E2D6',
+    skyTop: '#A9D3F5',
+    skyMiddle: '#F7E8E6',
     skyHorizon: '#FFD3A6',
     celestialBody: '#FFFBEA',
     mountain: '#B9BAD8',
@@ -74,17 +75,20 @@ export const LANDSCAPE_PALETTE: Record<TimeOfDay, LandscapeColours> = {
   },
 };
 
+// Scene colours are identical in both schemes.
+const { onLightScene, lightSceneControl, onDarkScene, darkSceneControl } = COLOURS.light;
+
 const LIGHT_SKY_FOREGROUND: LandscapeForeground = {
-  text: '#111827',
-  buttonBackground: '#FFFFFFB3',
-  buttonIcon: '#111827',
+  text: onLightScene,
+  buttonBackground: lightSceneControl,
+  buttonIcon: onLightScene,
   statusBarStyle: 'dark',
 };
 
 const DARK_SKY_FOREGROUND: LandscapeForeground = {
-  text: '#FFFFFF',
-  buttonBackground: '#0A0C1C66',
-  buttonIcon: '#FFFFFF',
+  text: onDarkScene,
+  buttonBackground: darkSceneControl,
+  buttonIcon: onDarkScene,
   statusBarStyle: 'light',
 };
 
@@ -92,5 +96,5 @@ export const LANDSCAPE_FOREGROUNDS: Record<TimeOfDay, LandscapeForeground> = {
   morning: LIGHT_SKY_FOREGROUND,
   afternoon: LIGHT_SKY_FOREGROUND,
   evening: DARK_SKY_FOREGROUND,
-  night: { ...DARK_SKY_FOREGROUND, buttonBackground: '#33496EE6' },
+  night: DARK_SKY_FOREGROUND,
 };

@@ -10,11 +10,11 @@ export function CameraIllustration({ size }: SpotIllustrationProps): ReactElemen
     <SpotCanvas size={size}>
       <Ellipse cx={100} cy={137} rx={46} ry={4.5} fill={PALETTE.shadow} />
       <G transform="rotate(-6 100 84)">
-        <Rect x={54} y={40} width={16} height={12} rx={3.5} fill={PALETTE.red} />
+        <Rect transform="translate(54 40)" width={16} height={12} rx={3.5} fill={PALETTE.red} />
         <Path d="M77 50l5-12q2-4 6-4h24q4 0 6 4l5 12z" fill={PALETTE.green} />
-        <Rect x={43} y={47} width={114} height={77} rx={15} fill={PALETTE.greenLight} />
+        <Rect transform="translate(43 47)" width={114} height={77} rx={15} fill={PALETTE.greenLight} />
         <Path d="M43 70h114v39a15 15 0 0 1-15 15H58a15 15 0 0 1-15-15z" fill={PALETTE.green} />
-        <Rect x={131} y={54} width={16} height={10} rx={3.5} fill={PALETTE.goldLight} />
+        <Rect transform="translate(131 54)" width={16} height={10} rx={3.5} fill={PALETTE.goldLight} />
         <Circle cx={101} cy={89} r={29} fill={PALETTE.shadow} />
         <Circle cx={100} cy={86} r={29} fill={PALETTE.cream} />
         <Circle cx={100} cy={86} r={19} fill={PALETTE.navy} stroke={PALETTE.ink} strokeWidth={6} />

@@ -25,7 +25,7 @@ function TaskCard({ transform, titleWidth, isDone = false }: TaskCardProps): Rea
   const { colours } = useTheme();
   return (
     <G transform={transform}>
-      <Rect y={2.5} width={94} height={27} rx={9} fill={PALETTE.shadow} />
+      <Rect transform="translate(0 2.5)" width={94} height={27} rx={9} fill={PALETTE.shadow} />
       <Rect width={94} height={27} rx={9} fill={PALETTE.white} />
       <Circle
         cx={15}

@@ -102,7 +102,7 @@ function BowTie(): ReactElement {
         colour={PALETTE.white}
         width={1.6}
       />
-      <Rect x={56.5} y={79} width={7} height={8} rx={2.6} fill={PALETTE.navy} />
+      <Rect transform="translate(56.5 79)" width={7} height={8} rx={2.6} fill={PALETTE.navy} />
     </>
   );
 }

@@ -11,7 +11,7 @@ const COLOURS = CHARACTER_PALETTE.fox;
 
 const PATHS = {
   tail: 'M74 112c22 4 40-8 39-30-.3-6-2-11-5-15-6 9-16 10-21 18-4 6-5 12-13 14z',
-  tailTip: 'M108 67c4.4 6 6 13 4.8 22l-5.2-4-3 4-3-6-6 1 .3-7.3c4-3 8.7-5 12.1-9.7z',
+  tailTip: 'M108 67c3 4 4.7 9 5 15q.2 3.6-.4 7l-5-4-3 4-3-6-6 1 .3-6.8c4.1-2.9 8.6-5.1 12.1-10.2z',
   torso: 'M44 72c-6 12-9 24-7 34 1 6 6 8 23 8s22-2 23-8c2-10-1-22-7-34z',
   chest: 'M50 76c-2 16 2 28 10 32 8-4 12-16 10-32z',
   paws: 'M47.5 111.5h5M67.5 111.5h5',
@@ -25,7 +25,7 @@ const PATHS = {
 export function FoxBody(): ReactElement {
   return (
     <>
-      <Path d={PATHS.tail} fill={COLOURS.shade} />
+      <Stroke d={PATHS.tail} colour={COLOURS.shade} fill={COLOURS.shade} width={1.6} />
       <Path d={PATHS.tailTip} fill={PALETTE.cream} />
       <Path d={PATHS.torso} fill={COLOURS.base} />
       <Path d={PATHS.chest} fill={PALETTE.cream} />

@@ -1,0 +1,33 @@
+import { colord, extend } from 'colord';
+import a11yPlugin from 'colord/plugins/a11y';
+import { LANDSCAPE_FOREGROUNDS, LANDSCAPE_PALETTE } from './landscapePalette';
+
+extend([a11yPlugin]);
+
+const MIN_TEXT_CONTRAST = 4.5;
+
+function compositeColours(translucentColour: string, opaqueColour: string) {
+  const top = colord(translucentColour).toRgb();
+  const bottom = colord(opaqueColour).toRgb();
+  const blendChannel = (channel: 'r' | 'g' | 'b') => top[channel] * top.a + bottom[channel] * (1 - top.a);
+  return { r: blendChannel('r'), g: blendChannel('g'), b: blendChannel('b') };
+}
+
+describe.each(['morning', 'afternoon', 'evening', 'night'] as const)('the %s foreground', (timeOfDay) => {
+  const colours = LANDSCAPE_PALETTE[timeOfDay];
+  const { text, buttonBackground, buttonIcon, statusBarStyle } = LANDSCAPE_FOREGROUNDS[timeOfDay];
+
+  it.each(['skyTop', 'skyMiddle'] as const)('has readable text on %s', (colourName) => {
+    expect(colord(text).contrast(colours[colourName])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
+
+  it.each(['skyTop', 'skyMiddle', 'skyHorizon'] as const)('has readable buttons on %s', (colourName) => {
+    const background = compositeColours(buttonBackground, colours[colourName]);
+
+    expect(colord(buttonIcon).contrast(background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
+
+  it('has a status bar style that contrasts with skyTop', () => {
+    expect(statusBarStyle).toBe(colord(colours.skyTop).isDark() ? 'light' : 'dark');
+  });
+});
