@@ -1,0 +1,42 @@
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import type { Camera, CameraPreviewProps } from '../../src/platform/Camera';
+import type { PermissionState } from '../../src/platform/PermissionState';
+import type { FakeTemporaryFiles } from './FakeTemporaryFiles';
+
+export class FakeCamera implements Camera {
+  permission: PermissionState = 'granted';
+  /** The user's answer to the system prompt. */
+  promptAnswer: PermissionState = 'granted';
+  startCount = 0;
+
+  readonly Preview: Camera['Preview'] = createPreview(this);
+
+  constructor(private readonly temporaryFiles: FakeTemporaryFiles) {}
+
+  async getPermission() {
+    return this.permission;
+  }
+
+  async requestPermission() {
+    if (this.permission !== 'blocked') this.permission = this.promptAnswer;
+    return this.permission;
+  }
+
+  startPreview({ onReady }: Pick<CameraPreviewProps, 'onReady' | 'onError'>) {
+    this.startCount += 1;
+    onReady();
+  }
+
+  async capturePhoto() {
+    return this.temporaryFiles.createFile();
+  }
+}
+
+function createPreview(camera: FakeCamera) {
+  return function FakePreview({ ref, onReady, onError }: CameraPreviewProps) {
+    useImperativeHandle(ref, () => camera);
+    const startPreview = useEffectEvent(() => camera.startPreview({ onReady, onError }));
+    useEffect(() => startPreview(), []);
+    return null;
+  };
+}

@@ -1,0 +1,62 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from '../../src/App';
+import type { FakeDependencies } from '../fakes/createFakeDependencies';
+
+/** Long enough for queries to refetch and for a sheet to open or close. */
+const SETTLE_DURATION_MS = 100;
+const SETTLE_STEP_COUNT = 5;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+/** Advances the timers, not the app's `clock`. */
+export async function advanceTimers(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Lets pending writes, refetches and the renders that follow them finish. */
+export async function waitForIdle() {
+  for (let stepIndex = 0; stepIndex < SETTLE_STEP_COUNT; stepIndex += 1) {
+    await advanceTimers(SETTLE_DURATION_MS / SETTLE_STEP_COUNT);
+  }
+}
+
+/** Launches the whole app over the stored data of `dependencies`, which may be a `TestContext`. */
+export async function renderApp(dependencies: FakeDependencies) {
+  await render(
+    <SafeAreaProvider>
+      <App dependencies={dependencies} />
+    </SafeAreaProvider>,
+  );
+  await waitForIdle();
+}
+
+export async function pressControl(role: string, name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+  await waitForIdle();
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export async function enterText(label: string | RegExp, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+  await waitForIdle();
+}
+
+export async function runAccessibilityAction(buttonName: string | RegExp, actionName: string) {
+  const button = await screen.findByRole('button', { name: buttonName });
+  await fireEvent(button, 'accessibilityAction', { nativeEvent: { actionName } });
+  await waitForIdle();
+}
+
+export async function emitLifecycleEvent(
+  { lifecycle }: FakeDependencies,
+  event: 'foreground' | 'background',
+) {
+  await act(() => lifecycle.emitEvent(event));
+  await waitForIdle();
+}
