@@ -1,3 +1,4 @@
+const fs = require('node:fs');
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
@@ -15,11 +16,19 @@ const ALLOWED_IMPORTS = {
   navigation: ['domain', 'features', 'ui'],
 };
 
+const FEATURES = fs.readdirSync(`${__dirname}/src/features`);
+
 const LAYER_ZONES = [
   ...Object.entries(ALLOWED_IMPORTS).map(([layer, allowedPaths]) => ({
     target: `src/${layer}`,
     from: 'src',
     except: [layer, ...allowedPaths],
+  })),
+  ...FEATURES.map((feature) => ({
+    target: `src/features/${feature}`,
+    from: 'src/features',
+    except: [feature, ...FEATURES.map((otherFeature) => `${otherFeature}/index.ts`)],
+    message: 'Import another feature through its index.ts.',
   })),
   { target: 'src', from: ['dev', 'tests', 'bench'] },
   {

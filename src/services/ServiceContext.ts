@@ -36,6 +36,8 @@ export interface SessionState {
   undoChangeSet: ChangeSet | null;
   /** The milestones that the latest commit reached. */
   milestones: Milestone[];
+  /** The number of forms that hold unsaved input. The app does not reload while there is one. */
+  openDraftCount: number;
 }
 
 /** The first parameter of every service. */

@@ -57,6 +57,7 @@ async function startSession(dependencies: Dependencies, database: Database): Pro
     commitCount: 0,
     undoChangeSet: null,
     milestones: [],
+    openDraftCount: 0,
   }));
   const context: ServiceContext = {
     ...dependencies,

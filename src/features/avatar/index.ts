@@ -1,0 +1,2 @@
+export { useEquippedCosmetics } from './useEquippedCosmetics';
+export { UserAvatar } from './UserAvatar';

@@ -1,0 +1,81 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { calculateMomentum, MAX_MOMENTUM } from '../../domain/momentum/momentum';
+import { getMomentumDay } from '../../services/momentum/getMomentumDay';
+import { Icon } from '../../ui/primitives/Icon';
+import { PressableBase } from '../../ui/primitives/PressableBase';
+import { ProgressBar } from '../../ui/primitives/ProgressBar';
+import { Typography } from '../../ui/primitives/Typography';
+import { createThemedStyles } from '../../ui/theme/createThemedStyles';
+import { layout } from '../../ui/theme/layout';
+import { radii } from '../../ui/theme/radii';
+import { spacing } from '../../ui/theme/spacing';
+import { useServiceQuery, useSession } from '../session';
+import { MOMENTUM_PARTS } from './momentumParts';
+import { MomentumRing } from './MomentumRing';
+import { MomentumSheet } from './MomentumSheet';
+
+/** Today's score with its three parts. Pressing it opens the explanation. */
+export function MomentumCard(): ReactElement {
+  const styles = useStyles();
+  const today = useSession((state) => state.today);
+  const query = useServiceQuery(['momentumDay', today], (context) => getMomentumDay(context, today));
+  const day = query.data ?? calculateMomentum(today, []);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const spokenParts = MOMENTUM_PARTS.map(
+    ({ label, field, maxPoints }) => `${label} ${day[field]} of ${maxPoints}`,
+  );
+
+  return (
+    <>
+      <PressableBase
+        label={[`Momentum ${day.total} of ${MAX_MOMENTUM}`, ...spokenParts].join(', ')}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.card}
+      >
+        <MomentumRing total={day.total} />
+        <View style={styles.details}>
+          <View style={styles.titleRow}>
+            <Typography variant="subheading">Momentum</Typography>
+            <Icon name="chevron-right" tone="secondary" />
+          </View>
+          <View style={styles.parts}>
+            {MOMENTUM_PARTS.map(({ field, label, maxPoints }) => (
+              <View key={field} style={{ flexGrow: maxPoints }}>
+                <ProgressBar progress={day[field] / maxPoints} style={styles.bar} />
+                <Typography variant="footnote" tone="secondary">
+                  {label}
+                </Typography>
+                <Typography variant="caption" tone="secondary">
+                  <Typography variant="caption" weight="semibold">
+                    {day[field]}
+                  </Typography>
+                  /{maxPoints}
+                </Typography>
+              </View>
+            ))}
+          </View>
+        </View>
+      </PressableBase>
+      <MomentumSheet day={day} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colours }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderWidth: layout.borderWidth,
+    borderColor: colours.border,
+    borderRadius: radii.xl,
+    backgroundColor: colours.surface,
+  },
+  details: { flex: 1, gap: spacing.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  bar: { marginBottom: spacing.xs },
+}));

@@ -1,0 +1,2 @@
+export { MomentumBreakdown } from './MomentumBreakdown';
+export { MomentumCard } from './MomentumCard';

@@ -1,0 +1,11 @@
+export { getErrorMessage } from './getErrorMessage';
+export { QueryFallback } from './QueryFallback';
+export { SessionProvider } from './SessionProvider';
+export { useDraftRegistration } from './useDraftRegistration';
+export { useLaunch } from './useLaunch';
+export { useLifecycleEvent } from './useLifecycleEvent';
+export { useServiceAction } from './useServiceAction';
+export { useServiceQuery } from './useServiceQuery';
+export { useIsPro, useServiceContext, useSession } from './useSession';
+export { useTimeOfDay } from './useTimeOfDay';
+export { useUndoToast } from './useUndoToast';

@@ -1,0 +1,52 @@
+import { type ReactElement, useRef } from 'react';
+import { View } from 'react-native';
+import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Icon } from '../../ui/primitives/Icon';
+import { Typography } from '../../ui/primitives/Typography';
+import { createThemedStyles } from '../../ui/theme/createThemedStyles';
+import { spacing } from '../../ui/theme/spacing';
+import { TaskRow, type TaskRowProps } from './TaskRow';
+import { useCarryTask } from './useCarryTask';
+
+/** A `TaskRow` on a card that carries its task when swiped left. */
+export function SwipeableTaskRow(props: Omit<TaskRowProps, 'actions'>): ReactElement {
+  const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const carryAction = useCarryTask(props.task);
+
+  function handleOpen(): void {
+    carryAction?.onPress();
+    swipeableRef.current?.close();
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      enabled={carryAction !== null}
+      overshootRight={false}
+      onSwipeableWillOpen={handleOpen}
+      childrenContainerStyle={styles.foreground}
+      renderRightActions={() => (
+        <View aria-hidden style={styles.action}>
+          <Icon name="corner-up-right" size="sm" tone="onAccent" />
+          <Typography variant="label" tone="onAccent">
+            {carryAction?.label}
+          </Typography>
+        </View>
+      )}
+    >
+      <TaskRow {...props} actions={carryAction ? [carryAction] : undefined} />
+    </ReanimatedSwipeable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colours }) => ({
+  foreground: { backgroundColor: colours.surface },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    backgroundColor: colours.accent,
+  },
+}));

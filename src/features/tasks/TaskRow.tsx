@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Area } from '../../domain/areas/Area';
+import { XP_PER_WEIGHT } from '../../domain/rewards/Progress';
+import type { Task } from '../../domain/tasks/Task';
+import type { RootNavigation } from '../../navigation/routes';
+import { Checkbox } from '../../ui/primitives/Checkbox';
+import { PressableBase } from '../../ui/primitives/PressableBase';
+import { Typography } from '../../ui/primitives/Typography';
+import { layout } from '../../ui/theme/layout';
+import { radii } from '../../ui/theme/radii';
+import { spacing } from '../../ui/theme/spacing';
+import { useTheme } from '../../ui/theme/useTheme';
+import { useSession } from '../session';
+import { getMetadataItems, type MetadataOptions } from './getMetadataItems';
+import { TaskMetadata } from './TaskMetadata';
+import { useReminderWarning } from './useReminderWarning';
+import { useTaskCompletion } from './useTaskCompletion';
+import { XpLabel } from './XpLabel';
+
+export interface TaskRowAction {
+  label: string;
+  onPress: () => void;
+}
+
+export interface TaskRowProps extends MetadataOptions {
+  task: Task;
+  area: Area;
+  /** The distance by which the checkbox and text move right. */
+  indent?: number;
+  /** Rendered beside the pressable part, so it may be a control of its own. */
+  trailing?: ReactNode;
+  /** The screen-reader equivalents of the gestures that the list adds. */
+  actions?: readonly TaskRowAction[];
+}
+
+/** A task in any list: a checkbox, and a title with metadata that opens Task Detail. */
+export function TaskRow({
+  task,
+  area,
+  indent = 0,
+  trailing,
+  actions,
+  ...options
+}: TaskRowProps): ReactElement {
+  const { areaColours, priorityColours } = useTheme();
+  const navigation = useNavigation<RootNavigation>();
+  const today = useSession((state) => state.today);
+  const uses24HourClock = useSession((state) => state.calendarPreferences.uses24HourClock);
+  const hasReminderWarning = useReminderWarning() !== null;
+  // An id instead of a flag, because a virtualized list reuses this component for other tasks.
+  const [rewardedTaskId, setRewardedTaskId] = useState<string | null>(null);
+  const { isDone, toggleDone } = useTaskCompletion(task, () => setRewardedTaskId(task.id));
+
+  const isClosed = isDone || task.status === 'cancelled';
+  const items = getMetadataItems(task, { ...options, area, today, uses24HourClock, hasReminderWarning });
+  const spokenItems = items.map(({ spokenPrefix, text }) =>
+    spokenPrefix ? `${spokenPrefix} ${text}` : text,
+  );
+
+  return (
+    <View style={[styles.row, { paddingLeft: spacing.xs + indent }]}>
+      {!isClosed && task.priority !== 'none' && (
+        <View style={[styles.priorityEdge, { backgroundColor: priorityColours[task.priority] }]} />
+      )}
+      <Checkbox
+        label={task.title}
+        isChecked={isDone}
+        onChange={toggleDone}
+        colour={areaColours[area.colour].foreground}
+      />
+      <PressableBase
+        label={[task.title, ...spokenItems].join(', ')}
+        feedback="highlight"
+        onPress={() => navigation.push('TaskDetail', { taskId: task.id })}
+        accessibilityActions={actions?.map(({ label }) => ({ name: label, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          actions?.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+        }
+        style={styles.body}
+      >
+        <View style={styles.text}>
+          <Typography
+            variant="bodyMedium"
+            tone={isClosed ? 'secondary' : 'primary'}
+            numberOfLines={2}
+            style={isClosed && styles.closedTitle}
+          >
+            {task.title}
+          </Typography>
+          {items.length > 0 && <TaskMetadata items={items} />}
+        </View>
+        {isDone && rewardedTaskId === task.id && (
+          <XpLabel xp={XP_PER_WEIGHT * task.weight} onTimeout={() => setRewardedTaskId(null)} />
+        )}
+      </PressableBase>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  priorityEdge: {
+    position: 'absolute',
+    left: 0,
+    top: spacing.lg,
+    bottom: spacing.lg,
+    width: spacing.xs,
+    borderTopRightRadius: radii.pill,
+    borderBottomRightRadius: radii.pill,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: layout.minRowHeight,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.lg,
+  },
+  text: { flex: 1 },
+  closedTitle: { textDecorationLine: 'line-through' },
+});

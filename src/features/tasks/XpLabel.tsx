@@ -1,0 +1,27 @@
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { Typography } from '../../ui/primitives/Typography';
+import { motion } from '../../ui/theme/motion';
+
+const VISIBLE_DURATION_MS = 2500;
+
+interface XpLabelProps {
+  xp: number;
+  onTimeout: () => void;
+}
+
+export function XpLabel({ xp, onTimeout }: XpLabelProps): ReactElement {
+  const notifyTimeout = useEffectEvent(onTimeout);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => notifyTimeout(), VISIBLE_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  return (
+    <Animated.View entering={FadeInDown.duration(motion.fadeDurationMs)}>
+      <Typography variant="label" weight="semibold" tone="accent">
+        +{xp} XP
+      </Typography>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Area } from '../../domain/areas/Area';
+import { formatClockTime, formatRelativeDate } from '../../domain/dates/dateLabels';
+import type { IsoDate } from '../../domain/dates/isoDate';
+import { isOverdue } from '../../domain/tasks/carry';
+import { MIN_WEIGHT, type Task } from '../../domain/tasks/Task';
+import { formatMinutes, formatRepeatRule, PRIORITY_LABELS } from '../../domain/tasks/taskLabels';
+import { formatCount } from '../../domain/text/formatCount';
+import type { IconName } from '../../ui/primitives/Icon';
+import type { Tone } from '../../ui/theme/Theme';
+
+export interface MetadataItem {
+  icon: IconName;
+  text: string;
+  /** Names for a screen reader what the icon shows. */
+  spokenPrefix?: string;
+  tone?: Tone;
+}
+
+/** What a list adds to, or leaves out of, a task's own fields. */
+export interface MetadataOptions {
+  /** A date that the list already states, which the row does not repeat. */
+  impliedDate?: IsoDate;
+  parentTitle?: string | null;
+  showsArea?: boolean;
+  hiddenSubtaskCount?: number;
+}
+
+interface MetadataContext extends MetadataOptions {
+  area: Area;
+  today: IsoDate;
+  uses24HourClock: boolean;
+  hasReminderWarning: boolean;
+}
+
+export function getMetadataItems(task: Task, context: MetadataContext): MetadataItem[] {
+  const { area, showsArea, parentTitle, hiddenSubtaskCount } = context;
+  const items = task.status === 'open' ? getPlanItems(task, context) : [];
+  if (task.status === 'cancelled') items.push({ icon: 'slash', text: 'Cancelled' });
+  if (task.weight > MIN_WEIGHT) items.push({ icon: 'bar-chart', text: `Weight ${task.weight}` });
+  if (hiddenSubtaskCount) items.push({ icon: 'list', text: formatCount(hiddenSubtaskCount, 'subtask') });
+  if (showsArea) items.push({ icon: area.icon, text: area.name, spokenPrefix: 'in' });
+  if (parentTitle) items.push({ icon: 'corner-down-right', text: parentTitle, spokenPrefix: 'part of' });
+  return items;
+}
+
+function getPlanItems(task: Task, context: MetadataContext): MetadataItem[] {
+  const { dueDate, dueTime, reminderOffsetMin, repeatRule, carryCount, priority } = task;
+  const { today, impliedDate, uses24HourClock, hasReminderWarning } = context;
+  const items: MetadataItem[] = [];
+  if (dueDate !== null && dueDate !== impliedDate) {
+    items.push({
+      icon: 'calendar',
+      text: formatRelativeDate(dueDate, today),
+      tone: getDateTone(task, today),
+    });
+  }
+  if (dueTime !== null) items.push({ icon: 'clock', text: formatClockTime(dueTime, uses24HourClock) });
+  if (reminderOffsetMin !== null) items.push(getReminderItem(reminderOffsetMin, hasReminderWarning));
+  if (repeatRule) items.push({ icon: 'repeat', text: formatRepeatRule(repeatRule), spokenPrefix: 'repeats' });
+  if (carryCount > 0) items.push({ icon: 'corner-up-right', text: `Carried ${carryCount}×` });
+  if (priority !== 'none') {
+    const tone = priority === 'high' ? 'danger' : 'secondary';
+    items.push({ icon: 'flag', text: PRIORITY_LABELS[priority], spokenPrefix: 'priority', tone });
+  }
+  return items;
+}
+
+function getDateTone(task: Task, today: IsoDate): Tone {
+  if (isOverdue(task, today)) return 'warning';
+  return task.dueDate === today ? 'accent' : 'secondary';
+}
+
+function getReminderItem(offsetMin: number, hasWarning: boolean): MetadataItem {
+  if (hasWarning) return { icon: 'bell-off', text: 'Reminder off', tone: 'warning' };
+  return {
+    icon: 'bell',
+    text: offsetMin === 0 ? 'On time' : formatMinutes(offsetMin),
+    spokenPrefix: 'reminder',
+  };
+}

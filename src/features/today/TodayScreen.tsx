@@ -1,0 +1,51 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef, useState } from 'react';
+import { LANDSCAPE_FOREGROUNDS } from '../../ui/illustrations/landscape/landscapePalette';
+import { Screen } from '../../ui/primitives/Screen';
+import { spacing } from '../../ui/theme/spacing';
+import { useTabBarClearance } from '../../ui/theme/useTabBarClearance';
+import { useQuickAddDefaults } from '../quick-add';
+import { QueryFallback, useTimeOfDay } from '../session';
+import type { TodayItem } from './buildTodayItems';
+import { StatusBarBackground } from './StatusBarBackground';
+import { TodayEmptyState } from './TodayEmptyState';
+import { TodayHeader } from './TodayHeader';
+import { TodayListItem } from './TodayListItem';
+import { useTodayPlan } from './useTodayPlan';
+
+export function TodayScreen(): ReactElement {
+  const { today, status, items, overdueCount } = useTodayPlan();
+  const timeOfDay = useTimeOfDay();
+  const paddingBottom = useTabBarClearance();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const listRef = useRef<FlashListRef<TodayItem>>(null);
+  useScrollToTop(listRef);
+  useQuickAddDefaults({ dueDate: today });
+
+  return (
+    <Screen
+      edges={[]}
+      statusBarStyle={isScrolled ? undefined : LANDSCAPE_FOREGROUNDS[timeOfDay].statusBarStyle}
+    >
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={({ item }) => <TodayListItem item={item} today={today} />}
+        ListHeaderComponent={
+          <TodayHeader today={today} timeOfDay={timeOfDay} status={status} overdueCount={overdueCount} />
+        }
+        ListEmptyComponent={
+          status === 'empty' ? <TodayEmptyState /> : <QueryFallback isError={status === 'error'} />
+        }
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.sm)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom }}
+        showsVerticalScrollIndicator={false}
+      />
+      <StatusBarBackground isVisible={isScrolled} />
+    </Screen>
+  );
+}
