@@ -1,4 +1,5 @@
 import { type Area, MAX_AREA_NAME_LENGTH } from '../../areas/Area';
+import { normalizeForSearch } from '../../text/normalizeText';
 import { PHRASE_END, PHRASE_START } from '../patterns';
 import type { Phrase } from '../Phrase';
 
@@ -29,8 +30,5 @@ export function findAreaPhrases(text: string, areas: readonly AreaName[]): Phras
 
 /** Removes case, accents and word separators: "#Café-Refit" equals "#cafe refit". */
 function normalizeTag(tag: string): string {
-  return tag
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s_-]/g, '')
-    .toLowerCase();
+  return normalizeForSearch(tag).replace(/[ _-]/g, '');
 }
