@@ -18,6 +18,8 @@ export const boardSchema = v.object({
     bendOffsets: v.pipe(v.array(v.pipe(v.number(), v.minValue(-1), v.maxValue(1))), v.nonEmpty()),
     /** Vertical distance between bends, in map units. */
     bendSpacing: positiveIntegerSchema,
+    /** Distance between nodes along the path, in map units. */
+    nodeSpacing: positiveIntegerSchema,
   }),
 });
 
