@@ -1,4 +1,5 @@
 import '@shopify/flash-list/jestSetup';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -12,5 +13,16 @@ jest.mock(
 jest.mock('@react-native-vector-icons/feather', () =>
   jest.requireActual('@react-native-vector-icons/feather/static'),
 );
+// The test renderer has no native view tags, and a sheet warns when its scroll view lacks one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 setUpTests();
+
+// React Native loads its modules on first use, which can exceed the default timeout of a findBy query.
+configure({ asyncUtilTimeout: 10_000 });
+
+// Unmounting schedules animation frames, which must run before Jest tears down the environment.
+afterAll(async () => {
+  jest.useRealTimers();
+  await new Promise((resolve) => requestAnimationFrame(resolve));
+});

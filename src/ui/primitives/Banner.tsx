@@ -3,7 +3,6 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii } from '../theme/radii';
 import { spacing } from '../theme/spacing';
-import { useIsTextLarge } from '../theme/useIsTextLarge';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Typography } from './Typography';
@@ -20,10 +19,9 @@ interface BannerProps {
 
 export function Banner({ message, tone = 'info', icon, action, style }: BannerProps): ReactElement {
   const styles = useStyles();
-  const isTextLarge = useIsTextLarge();
   const textTone = tone === 'info' ? 'accent' : tone;
   return (
-    <View style={[styles.banner, !isTextLarge && styles.inline, styles[tone], style]}>
+    <View style={[styles.banner, styles[tone], style]}>
       <View style={styles.content}>
         <Icon name={icon ?? DEFAULT_ICONS[tone]} size="sm" tone={textTone} />
         <Typography variant="label" tone={textTone} style={styles.message}>
@@ -36,19 +34,27 @@ export function Banner({ message, tone = 'info', icon, action, style }: BannerPr
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
-  banner: { paddingLeft: spacing.lg, paddingRight: spacing.xs, borderRadius: radii.lg },
-  inline: { flexDirection: 'row' },
+  // The action moves below a message that does not fit beside it.
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    rowGap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    borderRadius: radii.lg,
+  },
   content: {
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.md,
     paddingRight: spacing.sm,
   },
   message: { flexShrink: 1 },
-  action: { marginLeft: 'auto' },
+  action: { marginLeft: 'auto', marginVertical: -spacing.md },
   info: { backgroundColor: colours.accentContainer },
   warning: { backgroundColor: colours.warningContainer },
   danger: { backgroundColor: colours.dangerContainer },

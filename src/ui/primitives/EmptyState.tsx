@@ -6,7 +6,7 @@ import { spacing } from '../theme/spacing';
 import { Icon, type IconName } from './Icon';
 import { Typography } from './Typography';
 
-const MAX_TEXT_WIDTH = 280;
+const MAX_TEXT_WIDTH = 264;
 
 interface EmptyStateProps {
   title: string;

@@ -1,0 +1,18 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { ActionSheet, type SheetAction } from './ActionSheet';
+import { OverlayWrapper } from '../../../tests/helpers/OverlayWrapper';
+
+it('closes before it runs the pressed action', async () => {
+  const calls: string[] = [];
+  const actions: SheetAction[] = [
+    { label: 'Move', icon: 'folder', onPress: () => calls.push('move') },
+    { label: 'Delete', icon: 'trash-2', onPress: () => calls.push('delete') },
+  ];
+  await render(<ActionSheet isOpen title="Task" actions={actions} onClose={() => calls.push('close')} />, {
+    wrapper: OverlayWrapper,
+  });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+
+  expect(calls).toEqual(['close', 'delete']);
+});
