@@ -2,13 +2,8 @@ import { colord, extend } from 'colord';
 import mixPlugin from 'colord/plugins/mix';
 import type { Landscape } from '../../../../domain/boards/Board';
 import type { ColourScheme } from '../../../theme/colours';
-import {
-  type BoardColours,
-  EMISSIVE_COLOURS,
-  LANDSCAPE_PALETTES,
-  NIGHT_TINT,
-  SURFACE_COLOURS,
-} from './landscapePalette';
+import { type BoardColours, EMISSIVE_COLOURS, NIGHT_TINT, SURFACE_COLOURS } from './basePalette';
+import { LANDSCAPE_PALETTES } from './landscapePalette';
 import { HEADER_TEXT_COLOURS, MARKER_COLOURS, type MarkerColours } from './markerPalette';
 import { type ColourFilter, FROZEN_FILTERS, THEME_PALETTES, type ThemeEffect } from './themePalette';
 
@@ -21,7 +16,7 @@ export interface BoardStyle {
   markerColours: MarkerColours;
   effect: ThemeEffect | undefined;
   isDark: boolean;
-  /** Readable on the map's top inset at every scroll position. */
+  /** For text in the map's top inset, where `HeaderScrim` keeps the sky's colour. */
   headerTextColour: string;
   /** For the `style` prop of expo-status-bar. */
   statusBarStyle: 'light' | 'dark';

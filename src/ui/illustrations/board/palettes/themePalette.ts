@@ -1,4 +1,4 @@
-import type { BoardColours } from './landscapePalette';
+import type { BoardColours } from './basePalette';
 
 /** Mixes each colour, by `ratio`, with the point of the `shadows`–`highlights` ramp that has its brightness. */
 export interface ColourFilter {

@@ -1,14 +1,14 @@
 import { type ReactElement, useId } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { type Box, listMultiples } from '../layout/geometry';
-import type { BoardColours } from '../palettes/landscapePalette';
+import type { BoardColours } from '../palettes/basePalette';
 import { drawPolyline } from './svgPaths';
 
-const RAY_SPACING = 2;
-const RAY_HEIGHT = 70;
+const RAY_SPACING = 1.25;
+const RAY_HEIGHT = 60;
 const RIBBONS = [
-  { baseY: -108, phase: 2.4 },
-  { baseY: -78, phase: 0 },
+  { baseY: -100, phase: 2.4 },
+  { baseY: -70, phase: 0 },
 ];
 
 interface AuroraProps {
@@ -24,7 +24,7 @@ function drawRibbon({ left, right }: Box, baseY: number, phase: number): string 
   }));
   const upperEdge = lowerEdge.map(({ x, y }, index) => ({
     x,
-    y: y - RAY_HEIGHT * (index % 2 === 0 ? 0.22 : 0.75 + 0.25 * Math.sin(x * 0.9 + phase)),
+    y: y - RAY_HEIGHT * (index % 2 === 0 ? 0.3 : 0.8 + 0.2 * Math.sin(x / 7 + phase)),
   }));
   return `${drawPolyline([...lowerEdge, ...upperEdge.reverse()])}z`;
 }
@@ -36,8 +36,8 @@ export function Aurora({ colours, bounds }: AuroraProps): ReactElement {
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0} stopColor={colours.petal} stopOpacity={0} />
-          <Stop offset={0.35} stopColor={colours.petal} stopOpacity={0.3} />
-          <Stop offset={0.8} stopColor={colours.crystal} stopOpacity={0.55} />
+          <Stop offset={0.35} stopColor={colours.petal} stopOpacity={0.2} />
+          <Stop offset={0.8} stopColor={colours.crystal} stopOpacity={0.45} />
         </LinearGradient>
       </Defs>
       {RIBBONS.map(({ baseY, phase }) => (

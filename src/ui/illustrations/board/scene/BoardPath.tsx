@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 import { PATH_WIDTH } from '../layout/getPathLayout';
-import type { ColourName } from '../palettes/landscapePalette';
+import type { ColourName } from '../palettes/basePalette';
 import type { LandscapeArtwork } from '../sprites/Sprite';
 import type { LayerProps } from './LayerProps';
 import { drawPolyline } from './svgPaths';

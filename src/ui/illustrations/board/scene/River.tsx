@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 import type { Box, Point } from '../layout/geometry';
-import type { BoardColours } from '../palettes/landscapePalette';
+import type { BoardColours } from '../palettes/basePalette';
 import { drawGraph } from './svgPaths';
 
 interface RiverProps {

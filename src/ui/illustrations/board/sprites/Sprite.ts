@@ -1,4 +1,4 @@
-import type { ColourName } from '../palettes/landscapePalette';
+import type { ColourName } from '../palettes/basePalette';
 
 /** One SVG path. Colours are palette keys, so every theme and scheme can restyle it. */
 export interface Shape {

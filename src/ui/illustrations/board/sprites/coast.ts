@@ -1,4 +1,4 @@
-import type { ColourName } from '../palettes/landscapePalette';
+import type { ColourName } from '../palettes/basePalette';
 import { LANTERN, PEBBLES, RIPPLES, ROCKS } from './outdoors';
 import { GRASS, PALM } from './plants';
 import { SAILBOAT, SEA_SPRITES } from './sea';

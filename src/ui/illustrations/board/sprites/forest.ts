@@ -69,7 +69,7 @@ const TREEHOUSE: Sprite = {
       d: 'M-76-129a28 28 0 0 1 32-34 34 34 0 0 1 52-14 30 30 0 0 1 44 18 20 20 0 0 1-8 34l-78 16a25 25 0 0 1-42-20z',
     },
     {
-      fill: 'sun',
+      fill: 'highlight',
       opacity: 0.35,
       d:
         drawEllipse(-20, -168, 13, 7) +

@@ -1,4 +1,4 @@
-import type { ColourName } from '../palettes/landscapePalette';
+import type { ColourName } from '../palettes/basePalette';
 import { createShadow, drawDots, drawEllipse } from './shapes';
 import type { Sprite } from './Sprite';
 

@@ -1,4 +1,4 @@
-import type { ColourName } from '../palettes/landscapePalette';
+import type { ColourName } from '../palettes/basePalette';
 import type { Shape, Sprite } from './Sprite';
 
 export function drawEllipse(x: number, y: number, radiusX: number, radiusY: number): string {

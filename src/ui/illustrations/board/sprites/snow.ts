@@ -112,7 +112,7 @@ export const SNOW: LandscapeArtwork = {
   horizon: [...MOUNTAINS, SNOW_CAPS, ...WOODED_HILLS],
   landmark: SUMMIT_LODGE,
   pathSurface: 'dashes',
-  riverBendIndexes: [5],
+  riverBendIndexes: [3, 9],
   landSprites: {
     setPieces: [IGLOO, PEAK, POND, SNOWY_CABIN, PEAK, CAMP],
     trees: [SNOWY_PINE],
