@@ -1,6 +1,6 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
-import { ActionSheet, type SheetAction } from './ActionSheet';
 import { OverlayWrapper } from '../../../tests/helpers/OverlayWrapper';
+import { ActionSheet, type SheetAction } from './ActionSheet';
 
 it('closes before it runs the pressed action', async () => {
   const calls: string[] = [];

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { ListSheet } from './ListSheet';
 import { OverlayWrapper } from '../../../tests/helpers/OverlayWrapper';
+import { ListSheet } from './ListSheet';
 
 it('mounts only the first rows of a long list', async () => {
   const titles = Array.from({ length: 1000 }, (_, index) => `Task ${index}`);

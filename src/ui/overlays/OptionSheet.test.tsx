@@ -1,6 +1,6 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
-import { OptionSheet } from './OptionSheet';
 import { OverlayWrapper } from '../../../tests/helpers/OverlayWrapper';
+import { OptionSheet } from './OptionSheet';
 
 const OPTIONS = [
   { label: 'No reminder', value: null },

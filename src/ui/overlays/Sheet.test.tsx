@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform, Text } from 'react-native';
+import { OverlayWrapper } from '../../../tests/helpers/OverlayWrapper';
 import { Button } from '../primitives/Button';
 import { TextField } from '../primitives/TextField';
-import { OverlayWrapper } from '../../../tests/helpers/OverlayWrapper';
 import { Sheet } from './Sheet';
 
 const INCLUDING_HIDDEN = { includeHiddenElements: true };
