@@ -1,8 +1,43 @@
 import type { GrayscaleImage } from './GrayscaleImage';
-import type { PageLayout } from './PageLayout';
+import { binarizePatch } from './marks/binarizePatch';
+import { confirmMarks } from './marks/confirmMarks';
+import { extractPatch } from './marks/extractPatch';
+import { findMarkCandidate } from './marks/findMarkCandidate';
+import { getSearchWindows } from './marks/getSearchWindows';
+import { hasUnderline } from './marks/hasUnderline';
+import { isMarginBlank } from './marks/isMarginBlank';
+import type { PageLayout, PageRow } from './PageLayout';
 import type { MarkerCrop } from './planMarkerCrop';
 import type { RowMark } from './RowMark';
+import { getMedian } from './statistics';
 
-export function detectMarks(layout: PageLayout, _crop: MarkerCrop, _image: GrayscaleImage): RowMark[] {
-  return layout.rows.map(() => 'absent');
+const MAX_UNDERLINED_ROW_FRACTION = 0.3;
+const UNSEARCHED_ROW_MARK: RowMark = { kind: 'absent', isMarginBlank: false, isUnderlined: false };
+
+/** Returns one mark for each row of `layout`. `image` holds the decoded pixels of `crop`. */
+export function detectMarks(layout: PageLayout, crop: MarkerCrop, image: GrayscaleImage): RowMark[] {
+  const measurements = getSearchWindows(layout.rows).map((window) => {
+    const mask = binarizePatch(extractPatch(window, layout.transform, crop, image));
+    return {
+      row: window.row,
+      mask,
+      candidate: findMarkCandidate(mask, window.left),
+      hasLineBelow: hasUnderline(mask),
+    };
+  });
+  const candidates = measurements.map(({ candidate }) => candidate);
+  const medianRowLeft = getMedian(layout.rows.flatMap(({ geometry }) => geometry?.left ?? []));
+  const visibleMarks = confirmMarks(candidates, medianRowLeft);
+  const lineCount = measurements.filter(({ hasLineBelow }) => hasLineBelow).length;
+  const isRuledPaper = lineCount > measurements.length * MAX_UNDERLINED_ROW_FRACTION;
+
+  const marksByRow = new Map<PageRow, RowMark>();
+  for (const [index, { row, mask, hasLineBelow }] of measurements.entries()) {
+    const isUnderlined = hasLineBelow && !isRuledPaper;
+    marksByRow.set(
+      row,
+      visibleMarks[index] ?? { kind: 'absent', isMarginBlank: isMarginBlank(mask), isUnderlined },
+    );
+  }
+  return layout.rows.map((row) => marksByRow.get(row) ?? UNSEARCHED_ROW_MARK);
 }

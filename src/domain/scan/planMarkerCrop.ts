@@ -1,19 +1,34 @@
+import { getBounds, getCorners, toImagePoint } from './geometry';
+import { getSearchWindows } from './marks/getSearchWindows';
 import type { PageLayout } from './PageLayout';
 import type { Frame, Size } from './RecognizedLine';
 
+/** JPEG decoding runs in JavaScript, which a phone interprets without a JIT compiler. */
 const MAX_OUTPUT_PIXEL_COUNT = 300_000;
+const MAX_PIXELS_PER_LINE_HEIGHT = 32;
 
 export interface MarkerCrop {
+  /** Integer coordinates inside the image. */
   region: Frame;
   outputSize: Size;
 }
 
-export function planMarkerCrop(layout: PageLayout, imageSize: Size): MarkerCrop | null {
-  if (layout.rows.length === 0) return null;
-  const { width, height } = imageSize;
-  const scale = Math.min(1, Math.sqrt(MAX_OUTPUT_PIXEL_COUNT / (width * height)));
-  return {
-    region: { left: 0, top: 0, width, height },
-    outputSize: { width: Math.floor(width * scale), height: Math.floor(height * scale) },
-  };
+/** Returns the crop that covers the start of every row, or null if no row has a position inside the image. */
+export function planMarkerCrop({ rows, transform }: PageLayout, imageSize: Size): MarkerCrop | null {
+  const corners = getSearchWindows(rows).flatMap(getCorners);
+  const bounds = getBounds(corners.map((corner) => toImagePoint(corner, transform)));
+  const left = Math.max(0, Math.floor(bounds.left));
+  const top = Math.max(0, Math.floor(bounds.top));
+  const width = Math.floor(Math.min(imageSize.width, bounds.right)) - left;
+  const height = Math.floor(Math.min(imageSize.height, bounds.bottom)) - top;
+  if (width < 1 || height < 1) return null;
+
+  const scale = Math.min(
+    1,
+    MAX_PIXELS_PER_LINE_HEIGHT / transform.lineHeight,
+    Math.sqrt(MAX_OUTPUT_PIXEL_COUNT / (width * height)),
+  );
+  const outputSize = { width: Math.floor(width * scale), height: Math.floor(height * scale) };
+  if (outputSize.width < 1 || outputSize.height < 1) return null;
+  return { region: { left, top, width, height }, outputSize };
 }

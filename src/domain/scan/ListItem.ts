@@ -1,0 +1,18 @@
+import type { RowGeometry } from './PageLayout';
+
+/** A row after the evidence of its text and of its pixels has been combined. */
+export interface ListItem {
+  title: string;
+  isDone: boolean;
+  hasMarker: boolean;
+  /** Whether the pixels confirm that the row has no mark. A recognizer alone often drops one. */
+  isMarginBlank: boolean;
+  isUnderlined: boolean;
+  /** `left` includes a mark that only the pixels show. */
+  geometry: RowGeometry | null;
+}
+
+/** Returns false for a plain list in which only finished items are marked, where a missing marker means nothing. */
+export function hasOpenMarkers(items: readonly ListItem[]): boolean {
+  return items.some((item) => item.hasMarker && !item.isDone);
+}

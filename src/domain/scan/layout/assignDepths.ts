@@ -1,0 +1,26 @@
+import type { ChecklistLine } from '../Checklist';
+import type { ClassifiedItem } from '../classification/classifyItems';
+import { isIndentedUnder } from './spacing';
+
+const MAX_DEPTH = 3;
+
+/**
+ * Converts indentation to outline depth. An item is compared only with the latest item of each level, so
+ * the margin may drift. A noise line takes the depth of the next line, so it never becomes a parent.
+ */
+export function assignDepths(items: readonly ClassifiedItem[]): ChecklistLine[] {
+  let ancestors: ClassifiedItem[] = [];
+  const getDepth = (item: ClassifiedItem | undefined): number => {
+    if (!item || item.exclusionReason === 'heading') return 0;
+    const parentDepth = ancestors.findLastIndex((ancestor) => isIndentedUnder(item, ancestor));
+    return Math.min(parentDepth + 1, MAX_DEPTH);
+  };
+
+  return items.map((item, index) => {
+    const { title, isDone, exclusionReason } = item;
+    const depth = getDepth(items.slice(index).find((candidate) => candidate.exclusionReason !== 'noise'));
+    if (exclusionReason === 'heading') ancestors = [];
+    if (exclusionReason === null) ancestors = [...ancestors.slice(0, depth), item];
+    return { title, isDone, depth, exclusionReason };
+  });
+}

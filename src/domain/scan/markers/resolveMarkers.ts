@@ -1,0 +1,54 @@
+import type { ListItem } from '../ListItem';
+import type { PageRow, RowGeometry } from '../PageLayout';
+import type { RowMark, VisibleMark } from '../RowMark';
+import { type AmbiguousMarker, parseAmbiguousMarker } from './parseAmbiguousMarker';
+import { removeMisreadMark } from './removeMisreadMark';
+
+const MIN_MARKED_ROW_COUNT = 2;
+const MIN_MARKED_ROW_FRACTION = 0.5;
+
+interface PageStyle {
+  isMarkedList: boolean;
+  readsBoxes: boolean;
+}
+
+/** Combines each row's text with the mark at the same index of `marks`, which may be empty. */
+export function resolveMarkers(rows: readonly PageRow[], marks: readonly RowMark[]): ListItem[] {
+  const textMarkers = rows.map((row) => row.marker ?? findAmbiguousPrefix(row)?.marker);
+  const markedRowCount = textMarkers.filter((marker, index) => marker ?? getVisibleMark(marks[index])).length;
+  const style = {
+    isMarkedList: markedRowCount >= Math.max(MIN_MARKED_ROW_COUNT, rows.length * MIN_MARKED_ROW_FRACTION),
+    readsBoxes: textMarkers.filter((marker) => marker === 'box').length >= MIN_MARKED_ROW_COUNT,
+  };
+  return rows.map((row, index) => createItem(row, marks[index], style));
+}
+
+function findAmbiguousPrefix(row: PageRow): AmbiguousMarker | null {
+  const prefix = row.marker ? null : parseAmbiguousMarker(row.text);
+  return prefix?.text ? prefix : null;
+}
+
+function getVisibleMark(rowMark: RowMark | undefined): VisibleMark | null {
+  return rowMark && rowMark.kind !== 'absent' ? rowMark : null;
+}
+
+function createItem(row: PageRow, rowMark: RowMark | undefined, style: PageStyle): ListItem {
+  const mark = getVisibleMark(rowMark);
+  const isPrefixMarker = mark ? mark.isInsideFrame : style.isMarkedList || row.isFirstTokenDetached;
+  const prefix = isPrefixMarker ? findAmbiguousPrefix(row) : null;
+  const text =
+    mark?.isInsideFrame && !row.marker ? removeMisreadMark(row.text, mark.kind, style.readsBoxes) : row.text;
+  const isDoneInText = row.marker === 'done' || (prefix?.marker === 'done' && mark?.kind !== 'empty');
+  return {
+    title: prefix?.text ?? text,
+    isDone: isDoneInText || mark?.kind === 'ticked' || mark?.kind === 'crossed',
+    hasMarker: (row.marker ?? mark ?? prefix) !== null,
+    isMarginBlank: rowMark?.kind === 'absent' && rowMark.isMarginBlank,
+    isUnderlined: rowMark?.kind === 'absent' && rowMark.isUnderlined,
+    geometry: row.geometry && mark ? includeMark(row.geometry, mark) : row.geometry,
+  };
+}
+
+function includeMark(geometry: RowGeometry, mark: VisibleMark): RowGeometry {
+  return { ...geometry, left: mark.left, textLeft: Math.max(geometry.textLeft, mark.textLeft) };
+}
