@@ -10,6 +10,8 @@ interface ActionOptions {
   failureMessage?: string;
   /** Runs after a failure, for example to revert optimistic state. */
   onFailure?: () => void;
+  /** Runs the action even while an earlier one is pending, for calls that each carry new input. */
+  allowsOverlap?: boolean;
 }
 
 interface ServiceAction {
@@ -31,7 +33,7 @@ export function useServiceAction(): ServiceAction {
   }
 
   const runAction: ServiceAction['runAction'] = (action, options) => {
-    if (isPendingRef.current) return;
+    if (isPendingRef.current && !options?.allowsOverlap) return;
     updateIsPending(true);
     void action(context)
       .catch((error: unknown) => {
