@@ -7,3 +7,8 @@ textarea:focus {
 * {
   scrollbar-width: none;
 }
+
+/* On a phone a multiline text field grows with its content. */
+textarea {
+  field-sizing: content;
+}
