@@ -1,6 +1,6 @@
+import { isWeekend } from 'date-fns/isWeekend';
 import { nextMonday } from 'date-fns/nextMonday';
 import { nextSaturday } from 'date-fns/nextSaturday';
-import { isWeekend } from 'date-fns/isWeekend';
 import { addDaysToIsoDate, parseIsoDate, toIsoDate, type IsoDate } from './isoDate';
 
 export interface DateShortcut {

@@ -88,7 +88,12 @@ function createTwoDigitOptions(length: number, step: number): { value: number; t
 }
 
 const styles = StyleSheet.create({
-  display: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  display: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: spacing.md,
+  },
   sectionLabel: { paddingTop: spacing.md },
   hours: { gap: spacing.sm },
 });

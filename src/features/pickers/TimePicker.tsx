@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { ClockTime } from '../../domain/dates/clockTime';
 import { formatClockTime } from '../../domain/dates/dateLabels';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { Button } from '../../ui/primitives/Button';
 import { Chip } from '../../ui/primitives/Chip';
-import { spacing } from '../../ui/theme/spacing';
 import { useSession } from '../session';
+import { ControlRow } from './ControlRow';
 import type { PickerProps } from './PickerProps';
 import { TimeEditor } from './TimeEditor';
 
@@ -38,27 +37,24 @@ function TimeSheet({
   }
 
   const footer = (
-    <View style={styles.row}>
-      {!isRequired && (
-        <Button label="No time" variant="secondary" onPress={() => selectTime(null)} style={styles.item} />
-      )}
-      <Button label="Set time" onPress={() => selectTime(draftTime)} style={styles.item} />
-    </View>
+    <ControlRow>
+      {!isRequired && <Button label="No time" variant="secondary" onPress={() => selectTime(null)} />}
+      <Button label="Set time" onPress={() => selectTime(draftTime)} />
+    </ControlRow>
   );
 
   return (
     <Sheet isOpen title={title} onClose={onClose} footer={footer}>
-      <View style={[styles.row, styles.presets]}>
+      <ControlRow>
         {PRESET_TIMES.map((time) => (
-          <View key={time} style={styles.item}>
-            <Chip
-              label={formatPresetTime(time, uses24HourClock)}
-              isSelected={time === value}
-              onPress={() => selectTime(time)}
-            />
-          </View>
+          <Chip
+            key={time}
+            label={formatPresetTime(time, uses24HourClock)}
+            isSelected={time === value}
+            onPress={() => selectTime(time)}
+          />
         ))}
-      </View>
+      </ControlRow>
       <TimeEditor time={draftTime} uses24HourClock={uses24HourClock} onChange={setDraftTime} />
     </Sheet>
   );
@@ -68,9 +64,3 @@ function TimeSheet({
 function formatPresetTime(time: ClockTime, uses24HourClock: boolean): string {
   return uses24HourClock ? time : formatClockTime(time, false).replace(':00', '');
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  item: { flexGrow: 1 },
-  presets: { marginBottom: spacing.md },
-});

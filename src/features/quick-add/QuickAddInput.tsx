@@ -1,0 +1,81 @@
+import { Fragment, type ComponentRef, type ReactElement, type Ref } from 'react';
+import { StyleSheet, Text, View, type TextInput } from 'react-native';
+import { useStore } from 'zustand';
+import type { QuickAddMatch } from '../../domain/quick-add/QuickAddResult';
+import { BareTextInput } from '../../ui/primitives/BareTextInput';
+import { Typography } from '../../ui/primitives/Typography';
+import { layout } from '../../ui/theme/layout';
+import { spacing } from '../../ui/theme/spacing';
+import { fontFamilies } from '../../ui/theme/textVariants';
+import { useTheme } from '../../ui/theme/useTheme';
+import type { DraftStore } from './useQuickAddDraft';
+
+const MAX_INPUT_HEIGHT = 150;
+
+export type TextInputHandle = ComponentRef<typeof TextInput>;
+
+interface QuickAddInputProps {
+  ref: Ref<TextInputHandle>;
+  store: DraftStore;
+  matches: readonly QuickAddMatch[];
+  onSubmit: () => void;
+}
+
+/**
+ * The title field. While it has `matches`, its own glyphs are transparent and a coloured copy is drawn behind
+ * it, so the text that the keyboard is composing is never replaced.
+ */
+export function QuickAddInput({ ref, store, matches, onSubmit }: QuickAddInputProps): ReactElement {
+  const { colours } = useTheme();
+  const text = useStore(store, (draft) => draft.text);
+  const isHighlighted = matches.length > 0;
+  // Android reads the value of `transparent` as an unset colour.
+  const invisibleColour = `${colours.text}00`;
+  return (
+    <View>
+      {isHighlighted && (
+        <Typography
+          aria-hidden
+          variant="heading"
+          textBreakStrategy="simple"
+          style={[styles.text, styles.copy]}
+        >
+          {matches.map(({ field, start, end }, index) => (
+            <Fragment key={field}>
+              {text.slice(matches[index - 1]?.end ?? 0, start)}
+              <Text style={{ color: colours.accentForeground }}>{text.slice(start, end)}</Text>
+            </Fragment>
+          ))}
+          {text.slice(matches.at(-1)?.end)}
+        </Typography>
+      )}
+      <BareTextInput
+        ref={ref}
+        label="Task title"
+        placeholder="Add a task, like “Gym Friday 6pm”"
+        variant="heading"
+        value={text}
+        onChangeText={(nextText) => store.setState({ text: nextText })}
+        onSubmitEditing={onSubmit}
+        autoFocus
+        multiline
+        scrollEnabled={!isHighlighted}
+        submitBehavior="submit"
+        returnKeyType="done"
+        textBreakStrategy="simple"
+        style={[styles.text, isHighlighted ? { color: invisibleColour } : styles.scrollable]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: {
+    minHeight: layout.minTouchTarget,
+    paddingVertical: spacing.sm,
+    fontFamily: fontFamilies.medium,
+    textAlignVertical: 'top',
+  },
+  copy: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  scrollable: { maxHeight: MAX_INPUT_HEIGHT },
+});

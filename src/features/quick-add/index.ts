@@ -1,0 +1,3 @@
+export { QuickAddProvider } from './QuickAddProvider';
+export { useQuickAdd } from './useQuickAdd';
+export { useQuickAddDefaults } from './useQuickAddDefaults';

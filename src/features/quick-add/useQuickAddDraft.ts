@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import type { Area } from '../../domain/areas/Area';
+import { createDraft } from '../../domain/quick-add/draftChanges';
+import type { QuickAddDefaults, QuickAddDraft } from '../../domain/quick-add/QuickAddDraft';
+import { resolveDraft, type DraftTask, type ResolvedDraft } from '../../domain/quick-add/resolveDraft';
+import { getTaskDetail } from '../../services/tasks/getTaskDetail';
+import { useDefaultReminderOffset } from '../pickers';
+import { useDraftRegistration, useServiceContext, useServiceQuery, useSession } from '../session';
+
+export type DraftStore = StoreApi<QuickAddDraft>;
+
+export interface DraftOptions {
+  defaults: QuickAddDefaults;
+  /** Active and archived. */
+  areas: readonly Area[];
+  fallbackArea: Area;
+}
+
+export interface DraftState extends ResolvedDraft {
+  /** A store, so that the text field inside the sheet's portal follows each keystroke without delay. */
+  store: DraftStore;
+  area: Area;
+  parentTitle: string | null;
+  hasText: boolean;
+  /** Resolves the draft in `store`, which can be a keystroke ahead of `task`. */
+  getCurrentTask: () => DraftTask;
+}
+
+export function useQuickAddDraft({ defaults, areas, fallbackArea }: DraftOptions): DraftState {
+  const { clock } = useServiceContext();
+  const settings = useSession((state) => state.settings);
+  const defaultReminderOffsetMin = useDefaultReminderOffset();
+  const [store] = useState(() => createStore(() => createDraft(defaults)));
+  const draft = useStore(store);
+  const { parentId } = draft;
+  const { data: parentDetail } = useServiceQuery(['taskDetail', parentId], async (context) =>
+    parentId === null ? null : getTaskDetail(context, parentId),
+  );
+  const parent = parentDetail?.task.id === parentId ? parentDetail.task : null;
+  const hasText = draft.text.trim() !== '';
+  useDraftRegistration(hasText);
+
+  function resolveInContext(currentDraft: QuickAddDraft): ResolvedDraft {
+    return resolveDraft(currentDraft, {
+      ...settings,
+      now: clock.getNow(),
+      areas: areas.filter((area) => area.archivedAt === null),
+      fallbackAreaId: fallbackArea.id,
+      parentAreaId: parent?.areaId,
+      defaultReminderOffsetMin,
+    });
+  }
+
+  const { task, matches } = resolveInContext(draft);
+  return {
+    store,
+    task,
+    matches,
+    area: areas.find((area) => area.id === task.areaId) ?? fallbackArea,
+    parentTitle: parent && task.parentId !== null ? parent.title : null,
+    hasText,
+    getCurrentTask: () => resolveInContext(store.getState()).task,
+  };
+}
