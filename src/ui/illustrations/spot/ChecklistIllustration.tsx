@@ -4,16 +4,10 @@ import { useTheme } from '../../theme/useTheme';
 import { PALETTE } from '../illustrationPalette';
 import { Sparkle } from '../Sparkle';
 import { Stroke } from '../Stroke';
-import { RuledPage } from './RuledPage';
+import { HandwrittenPage } from './HandwrittenPage';
 import { SpotCanvas, type SpotIllustrationProps } from './SpotCanvas';
 
-const PATHS = {
-  checkboxes: 'M10 35l9.5-.5.5 9.5-9.5.5zM10.5 54.5l9.5.5-.5 9.5-9.5-.5zM10 75l10-.5v9.5l-9.5.5z',
-  checkmark: 'M12.5 38.5l3 3.5 7-10',
-  handwriting:
-    'M11 22q4-12 5-6t4 3 4 0 4 0 4 0 4 0 5-1M27 42q3-9 4-4t4 2 4 0 4 0M49 41q2-4 4-1t4 0 4 0 5 0M27 61q2-4 4-1t4 0 3-4 2 4 4 0 4 0 6 0M27 82q3-9 4-4t4 2 4 0M45 81q2-4 4-1t4 0 4 0 4 0',
-  arrow: 'M88 19c14-12 34-8 42 12M121.5 28l9 4.5 3.5-9.5',
-};
+const ARROW_PATH = 'M88 19c14-12 34-8 42 12M121.5 28l9 4.5 3.5-9.5';
 
 interface TaskCardProps {
   transform: string;
@@ -52,12 +46,9 @@ export function ChecklistIllustration({ size }: SpotIllustrationProps): ReactEle
   return (
     <SpotCanvas size={size}>
       <G transform="translate(9 33) rotate(-7)">
-        <RuledPage />
-        <Stroke d={PATHS.checkboxes} colour={PALETTE.navy} width={1.6} />
-        <Stroke d={PATHS.handwriting} colour={PALETTE.navy} width={1.6} />
-        <Stroke d={PATHS.checkmark} colour={PALETTE.red} width={2} />
+        <HandwrittenPage />
       </G>
-      <Stroke d={PATHS.arrow} colour={PALETTE.orange} width={3.2} />
+      <Stroke d={ARROW_PATH} colour={PALETTE.orange} width={3.2} />
       <TaskCard transform="translate(98 43)" titleWidth={46} isDone />
       <TaskCard transform="translate(103 76)" titleWidth={36} />
       <TaskCard transform="translate(96 109)" titleWidth={50} />
