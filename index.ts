@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement, type ReactElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './src/App';
 import { createDeviceDependencies } from './src/platform/adapters/createDeviceDependencies';
 
@@ -10,7 +11,11 @@ const dependencies = createDeviceDependencies();
 preventAutoHideAsync().catch(dependencies.logError);
 
 function Root(): ReactElement {
-  return createElement(App, { dependencies });
+  return createElement(
+    SafeAreaProvider,
+    { initialMetrics: initialWindowMetrics },
+    createElement(App, { dependencies }),
+  );
 }
 
 registerRootComponent(Root);

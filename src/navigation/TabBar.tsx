@@ -10,6 +10,7 @@ import { layout } from '../ui/theme/layout';
 import { radii } from '../ui/theme/radii';
 import { spacing } from '../ui/theme/spacing';
 import type { TabParams } from './routes';
+import { TabBarBackdrop } from './TabBarBackdrop';
 import { TabBarItem } from './TabBarItem';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -24,28 +25,35 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View style={[styles.container, { bottom: insets.bottom + layout.tabBarOffset }]}>
-      <View role="tablist" style={[styles.surface, styles.tabs]}>
-        {state.routes.map((route, index) => (
-          <TabBarItem
-            key={route.key}
-            routeName={route.name as keyof TabParams}
-            isSelected={index === state.index}
-            onPress={() => selectTab(route)}
-          />
-        ))}
+    <>
+      {state.routeNames[state.index] !== 'Adventure' && <TabBarBackdrop />}
+      <View style={[styles.container, { bottom: insets.bottom + layout.tabBarOffset }]}>
+        <View role="tablist" style={[styles.surface, styles.tabs]}>
+          {state.routes.map((route, index) => (
+            <TabBarItem
+              key={route.key}
+              routeName={route.name as keyof TabParams}
+              isSelected={index === state.index}
+              onPress={() => selectTab(route)}
+            />
+          ))}
+        </View>
+        <PressableBase
+          label="Scan"
+          onPress={() => openScan({ areaId: getQuickAddDefaults().areaId })}
+          style={[styles.surface, styles.action]}
+        >
+          <Icon name="camera" tone="accent" />
+        </PressableBase>
+        <PressableBase
+          label="Add"
+          onPress={() => openQuickAdd()}
+          style={[styles.action, styles.primaryAction]}
+        >
+          <Icon name="plus" size="lg" tone="onAccent" />
+        </PressableBase>
       </View>
-      <PressableBase
-        label="Scan"
-        onPress={() => openScan({ areaId: getQuickAddDefaults().areaId })}
-        style={[styles.surface, styles.action]}
-      >
-        <Icon name="camera" tone="accent" />
-      </PressableBase>
-      <PressableBase label="Add" onPress={() => openQuickAdd()} style={[styles.action, styles.primaryAction]}>
-        <Icon name="plus" size="lg" tone="onAccent" />
-      </PressableBase>
-    </View>
+    </>
   );
 }
 

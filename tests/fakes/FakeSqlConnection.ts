@@ -7,6 +7,16 @@ export class FakeSqlConnection implements SqlConnection {
   shouldFail: (sql: string) => boolean = () => false;
 
   private readonly connection = openNodeSqlConnection();
+  private pauseEnd = Promise.resolve();
+
+  /** Holds every later statement until the returned function is called. */
+  pauseStatements() {
+    let resumeStatements = () => {};
+    this.pauseEnd = new Promise((resolve) => {
+      resumeStatements = resolve;
+    });
+    return resumeStatements;
+  }
 
   /** Makes every later transaction fail at its commit. */
   failWrites() {
@@ -18,17 +28,17 @@ export class FakeSqlConnection implements SqlConnection {
   }
 
   async runScript(sql: string) {
-    this.throwIfFailing(sql);
+    await this.applyFaults(sql);
     return this.connection.runScript(sql);
   }
 
   async runStatement(sql: string, parameters?: readonly SqlValue[]) {
-    this.throwIfFailing(sql);
+    await this.applyFaults(sql);
     return this.connection.runStatement(sql, parameters);
   }
 
   async selectRows<Row>(sql: string, parameters?: readonly SqlValue[]) {
-    this.throwIfFailing(sql);
+    await this.applyFaults(sql);
     return this.connection.selectRows<Row>(sql, parameters);
   }
 
@@ -36,7 +46,8 @@ export class FakeSqlConnection implements SqlConnection {
     return Promise.resolve();
   }
 
-  private throwIfFailing(sql: string) {
+  private async applyFaults(sql: string) {
+    await this.pauseEnd;
     if (this.shouldFail(sql)) throw new Error('disk I/O error');
   }
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { TestInstance } from 'test-renderer';
 import { App } from '../../src/App';
 import type { FakeDependencies } from '../fakes/createFakeDependencies';
 
@@ -40,6 +41,15 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
+}
+
+/** Presses `element` again before the write of the first press can finish. */
+export async function pressTwice({ sqlConnection }: FakeDependencies, element: TestInstance) {
+  const resumeStatements = sqlConnection.pauseStatements();
+  await fireEvent.press(element);
+  await fireEvent.press(element);
+  resumeStatements();
+  await waitForIdle();
 }
 
 export async function enterText(label: string | RegExp, text: string) {

@@ -54,6 +54,6 @@ export function MomentumSheet({ day, isOpen, onClose }: MomentumSheetProps): Rea
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginBottom: spacing.lg },
   summaryText: { flex: 1 },
 });

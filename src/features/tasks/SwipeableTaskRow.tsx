@@ -28,8 +28,8 @@ export function SwipeableTaskRow(props: Omit<TaskRowProps, 'actions'>): ReactEle
       childrenContainerStyle={styles.foreground}
       renderRightActions={() => (
         <View aria-hidden style={styles.action}>
-          <Icon name="corner-up-right" size="sm" tone="onAccent" />
-          <Typography variant="label" tone="onAccent">
+          <Icon name="corner-up-right" size="sm" tone="accent" />
+          <Typography variant="label" tone="accent">
             {carryAction?.label}
           </Typography>
         </View>
@@ -47,6 +47,6 @@ const useStyles = createThemedStyles(({ colours }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
-    backgroundColor: colours.accent,
+    backgroundColor: colours.accentContainer,
   },
 }));

@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+import { type AppSettings, changeSettings, openApp } from '../support/app';
+import { defineScreenState } from '../support/defineScreenState';
+import { startTouch } from '../support/gestures';
+import { finishOnboarding } from '../support/onboarding';
+import { expect } from '../support/test';
+
+async function openToday(page: Page, settings: AppSettings = {}) {
+  await openApp(page, { sample: 1, notificationPermission: 'granted', ...settings });
+  await expect(page.getByText('Send the quarterly budget')).toBeVisible();
+}
+
+defineScreenState('morning', (page) => openToday(page));
+
+defineScreenState('evening', (page) => openToday(page, { now: '2027-05-11T19:00' }));
+
+defineScreenState('night with reminders off', (page) =>
+  openToday(page, { now: '2027-09-29T23:00', notificationPermission: 'blocked' }),
+);
+
+defineScreenState('empty', async (page) => {
+  await openApp(page, { now: '2027-05-11T14:00' });
+  await finishOnboarding(page);
+  await expect(page.getByText('Nothing planned — add or scan a list.')).toBeVisible();
+});
+
+defineScreenState('all done', async (page) => {
+  await openApp(page, { sample: 1, taskCount: 1 });
+  await page.getByRole('checkbox').tap();
+  await expect(page.getByText('All done for today')).toBeVisible();
+});
+
+defineScreenState('swiping', async (page) => {
+  await openToday(page);
+  const touch = await startTouch(page.getByRole('button', { name: /^Send the quarterly budget/ }));
+  await touch.moveBy({ x: -200 });
+  await expect(page.getByText('Carry to tomorrow').first()).toBeVisible();
+});
+
+defineScreenState('Momentum sheet', async (page) => {
+  await openToday(page);
+  await page.getByRole('button', { name: /^Momentum/ }).tap();
+  await expect(page.getByRole('button', { name: 'Unlock your history' })).toBeVisible();
+});
+
+defineScreenState('error', async (page) => {
+  await openToday(page);
+  await changeSettings(page, { storage: 'reads-fail', now: '2027-05-12T09:00' });
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+});
+
+defineScreenState('database recovery', async (page) => {
+  await openApp(page, { storage: 'open-fails' });
+  await expect(page.getByText('Your planner would not open')).toBeVisible();
+});
