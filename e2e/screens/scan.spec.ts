@@ -1,0 +1,111 @@
+import type { Page } from '@playwright/test';
+import type { SamplePageId } from '../../dev/sample-pages/samplePages';
+import { type AppSettings, changeSettings, openApp } from '../support/app';
+import { defineScreenState } from '../support/defineScreenState';
+import { pickPhotoFile, pickSamplePage } from '../support/photoLibrary';
+import { expect } from '../support/test';
+
+const RECOGNITION_TIMEOUT = { timeout: 45_000 };
+
+function tapButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).tap();
+}
+
+async function openScan(page: Page, settings: AppSettings = {}) {
+  await openApp(page, { sample: 1, ...settings });
+  await tapButton(page, 'Scan');
+}
+
+async function recognizeSamplePage(page: Page, pageId: SamplePageId) {
+  await tapButton(page, 'Choose from photos');
+  await pickSamplePage(page, pageId);
+  await expect(page.getByRole('heading', { name: 'Review' })).toBeVisible(RECOGNITION_TIMEOUT);
+}
+
+async function openReview(page: Page, pageId: SamplePageId) {
+  await openScan(page);
+  await recognizeSamplePage(page, pageId);
+}
+
+function getLineInput(page: Page, lineNumber: number) {
+  return page.getByRole('textbox', { name: `Line ${lineNumber}` });
+}
+
+defineScreenState('camera', async (page) => {
+  await openScan(page, { cameraPage: 'project' });
+  await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+});
+
+defineScreenState('camera denied', async (page) => {
+  await openScan(page, { cameraPermission: 'denied' });
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+});
+
+defineScreenState('camera failed', async (page) => {
+  await page.route('**/sample-pages/*.jpg', (route) => route.abort());
+  await openScan(page);
+  await expect(page.getByText('The camera is not responding')).toBeVisible();
+});
+
+defineScreenState('recognition', async (page) => {
+  await openScan(page, { recognizer: 'hangs' });
+  await tapButton(page, 'Take photo');
+  await expect(page.getByRole('progressbar', { name: 'Reading your list' })).toBeVisible();
+});
+
+defineScreenState('no text', async (page) => {
+  await openScan(page, { recognizer: 'no-text' });
+  await tapButton(page, 'Take photo');
+  await expect(page.getByText('No list found')).toBeVisible();
+});
+
+defineScreenState('recognition failed', async (page) => {
+  await openScan(page, { recognizer: 'throws' });
+  await tapButton(page, 'Take photo');
+  await expect(page.getByText('That page could not be read')).toBeVisible();
+});
+
+defineScreenState('corrupt file', async (page) => {
+  await openScan(page);
+  await tapButton(page, 'Choose from photos');
+  await pickPhotoFile(page, { name: 'list.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a JPEG') });
+  await expect(page.getByRole('heading', { name: 'That photo could not be opened' })).toBeVisible();
+});
+
+defineScreenState('review', async (page) => {
+  await openReview(page, 'project');
+  await getLineInput(page, 4).tap();
+  await expect(page.getByRole('button', { name: 'Outdent' })).toBeVisible();
+});
+
+defineScreenState('review of a rescan', async (page) => {
+  await openReview(page, 'project');
+  await tapButton(page, /^Import/);
+  await tapButton(page, 'Scan');
+  await recognizeSamplePage(page, 'project-updated');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await expect(page.getByText('Already done in Work')).toBeVisible();
+});
+
+defineScreenState('review with suggestions and a long line', async (page) => {
+  await openReview(page, 'list');
+  await getLineInput(page, 1).fill('Buy oat milk tomorrow');
+  await getLineInput(page, 2).fill('Call the dentist Friday 3pm');
+  await page.getByRole('checkbox', { name: /^Schedule Call the dentist/ }).tap();
+  await getLineInput(page, 3).fill('Water the plants on the balcony and in the kitchen. '.repeat(4));
+  await expect(page.getByText('over the limit of 200')).toBeVisible();
+});
+
+defineScreenState('review discard dialog', async (page) => {
+  await openReview(page, 'list');
+  await getLineInput(page, 1).fill('Buy soy milk');
+  await tapButton(page, 'Close');
+  await expect(page.getByText('Discard this scan?')).toBeVisible();
+});
+
+defineScreenState('review after a failed import', async (page) => {
+  await openReview(page, 'list');
+  await changeSettings(page, { storage: 'writes-fail' });
+  await tapButton(page, /^Import/);
+  await expect(page.getByText('That could not be saved')).toBeVisible();
+});
