@@ -17,7 +17,7 @@ export function TabBarBackdrop(): ReactElement {
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0} stopColor={colours.background} stopOpacity={0} />
-          <Stop offset={0.3} stopColor={colours.background} />
+          <Stop offset={0.2} stopColor={colours.background} />
         </LinearGradient>
       </Defs>
       <Rect width={width} height={height} fill={`url(#${gradientId})`} />
