@@ -1,0 +1,2 @@
+export { AreaMenu } from './AreaMenu';
+export { AreasScreen } from './AreasScreen';

@@ -1,0 +1,1 @@
+export { AreaOutlineScreen } from './AreaOutlineScreen';
