@@ -1,6 +1,7 @@
 import './preview.css';
 import { TextInput } from 'react-native';
 import { devSettingsStore } from '../settings/devSettingsStore';
+import { emulateScrollLock } from './emulateScrollLock';
 import { applyUrlSettings } from './urlSettings';
 
 declare global {
@@ -15,6 +16,8 @@ export function setUpBrowser(): void {
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
   });
+
+  emulateScrollLock();
 
   window.applyDevSettings = applyUrlSettings;
 
