@@ -17,5 +17,9 @@ export interface Entitlement extends StoreEntitlement {
 export function isEntitlementActive(entitlement: Entitlement | null, now: Date): boolean {
   if (!entitlement?.isPro) return false;
   if (entitlement.expiresAt === null) return true;
-  return now.getTime() <= Date.parse(entitlement.expiresAt) + GRACE_PERIOD_MS;
+  return now <= getGracePeriodEnd(entitlement.expiresAt);
+}
+
+export function getGracePeriodEnd(expiresAt: IsoInstant): Date {
+  return new Date(Date.parse(expiresAt) + GRACE_PERIOD_MS);
 }
