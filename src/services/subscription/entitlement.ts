@@ -11,10 +11,13 @@ import { runWrite } from '../write/runWrite';
 export async function refreshEntitlement(context: ServiceContext): Promise<void> {
   const { billing, session, logError } = context;
   const cachedEntitlement = session.getState().entitlement;
+  // The grace period must also end while the store never responds.
+  updateIsPro(context);
   try {
     const answer = await billing.getEntitlement();
-    // A purchase or restore that finished meanwhile holds the newer answer.
-    if (session.getState().entitlement === cachedEntitlement) await saveStoreAnswer(context, answer);
+    // A late negative answer must not revoke a purchase or restore that finished meanwhile.
+    const isStale = !answer.isPro && session.getState().entitlement !== cachedEntitlement;
+    if (!isStale) await saveStoreAnswer(context, answer);
   } catch (error) {
     logError(error);
     await applyEntitlement(context);
@@ -34,10 +37,13 @@ export async function saveStoreAnswer(context: ServiceContext, answer: StoreEnti
   ]);
 }
 
+function updateIsPro({ session, clock }: ServiceContext): void {
+  session.setState(({ entitlement }) => ({ isPro: isEntitlementActive(entitlement, clock.getNow()) }));
+}
+
 async function applyEntitlement(context: ServiceContext): Promise<void> {
-  const isPro = isEntitlementActive(context.session.getState().entitlement, context.clock.getNow());
-  context.session.setState({ isPro });
-  if (!isPro) await unequipPremiumCosmetics(context).catch(context.logError);
+  updateIsPro(context);
+  if (!context.session.getState().isPro) await unequipPremiumCosmetics(context).catch(context.logError);
 }
 
 async function unequipPremiumCosmetics(context: ServiceContext): Promise<void> {

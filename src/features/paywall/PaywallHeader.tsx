@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { EquippedCosmetics } from '../../domain/cosmetics/Cosmetic';
+import { Avatar } from '../../ui/illustrations/avatar/Avatar';
+import { Landscape } from '../../ui/illustrations/landscape/Landscape';
+import { IconButton } from '../../ui/primitives/IconButton';
+import { spacing } from '../../ui/theme/spacing';
+import { useTheme } from '../../ui/theme/useTheme';
+
+/** `height` is measured from the top safe-area inset. */
+const REGULAR_SIZES = { height: 164, avatarSize: 124 };
+const COMPACT_SIZES = { height: 100, avatarSize: 76 };
+
+const PREMIUM_COSMETICS: EquippedCosmetics = { hat: 'hat-crown' };
+
+interface PaywallHeaderProps {
+  isCompact: boolean;
+  onClose: () => void;
+}
+
+export function PaywallHeader({ isCompact, onClose }: PaywallHeaderProps): ReactElement {
+  const { colours } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const { width } = useSafeAreaFrame();
+  const { height, avatarSize } = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
+  return (
+    <View>
+      <Landscape
+        timeOfDay="evening"
+        width={width}
+        height={top + height}
+        backgroundColour={colours.background}
+      />
+      <View style={styles.avatar}>
+        <Avatar cosmetics={PREMIUM_COSMETICS} expression="happy" size={avatarSize} />
+      </View>
+      <IconButton
+        icon="x"
+        label="Close"
+        variant="overDarkScene"
+        onPress={onClose}
+        style={[styles.closeButton, { top: top + spacing.sm }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { position: 'absolute', bottom: spacing.md, alignSelf: 'center' },
+  closeButton: { position: 'absolute', left: spacing.gutter },
+});

@@ -1,0 +1,3 @@
+export { PaywallScreen } from './PaywallScreen';
+export { RestorePurchasesRow } from './RestorePurchasesRow';
+export { useRequirePro } from './useRequirePro';
