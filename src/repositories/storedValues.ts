@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { IsoInstantSchema } from '../domain/dates/dateSchemas';
+import type { VisitsByBoardId } from '../domain/rewards/BoardVisit';
 import { DEFAULT_SETTINGS, type Settings, SettingsSchema } from '../domain/settings/Settings';
 import type { Entitlement } from '../domain/subscription/Entitlement';
 import type { KeyValueStore } from '../platform/KeyValueStore';
@@ -25,6 +26,12 @@ export const STORED_ENTITLEMENT: StoredValue<Entitlement | null> = {
     lastCheckedAt: IsoInstantSchema,
   }),
   defaultValue: null,
+};
+
+export const STORED_BOARD_VISITS: StoredValue<VisitsByBoardId> = {
+  key: 'boardVisits',
+  schema: v.record(v.string(), v.object({ nodeIndex: v.number(), finishCount: v.number() })),
+  defaultValue: {},
 };
 
 /** Resolves with the default when the key is missing. Rejects when its value is corrupt. */

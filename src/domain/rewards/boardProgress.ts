@@ -42,10 +42,16 @@ export function getBoardAvailability(
 ): BoardAvailability {
   if (isBoardFinished(progress, board)) return 'finished';
   if (board.isPremium) return isPro ? 'playable' : 'premium';
-  const freeBoards = boards.filter((candidate) => !candidate.isPremium);
-  const previousBoard = freeBoards[freeBoards.findIndex(({ id }) => id === board.id) - 1];
-  const isUnlocked = !previousBoard || getBoardPosition(progress, previousBoard.id).finishCount > 0;
+  const prerequisite = findPrerequisiteBoard(board, boards);
+  const isUnlocked = !prerequisite || getBoardPosition(progress, prerequisite.id).finishCount > 0;
   return isUnlocked ? 'playable' : 'locked';
+}
+
+/** Returns the free board whose finish unlocks `board`. The first board and premium boards have none. */
+export function findPrerequisiteBoard(board: Board, boards: readonly Board[]): Board | undefined {
+  const freeBoards = boards.filter(({ isPremium }) => !isPremium);
+  const index = freeBoards.findIndex(({ id }) => id === board.id);
+  return index > 0 ? freeBoards[index - 1] : undefined;
 }
 
 /** A premium board that stays active after a lapse earns no steps. */
