@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/primitives/Button';
+import { EmptyState } from '../../ui/primitives/EmptyState';
+import { useRequirePro } from '../paywall';
+
+export function HistoryLockedState(): ReactElement {
+  const requirePro = useRequirePro();
+  return (
+    <EmptyState
+      icon="lock"
+      title="History comes with Pro"
+      message="Every day’s score is still saved, ready for when you come back."
+      actions={<Button label="Unlock your history" onPress={() => requirePro('history')} />}
+    />
+  );
+}
