@@ -16,7 +16,7 @@ import { Scrim } from './Scrim';
 const MAX_DIALOG_WIDTH = 360;
 const ENTERING_ANIMATION = FadeIn.duration(motion.fadeDurationMs);
 
-export function Dialog({ title, message, buttons, requestClose }: OpenDialog): ReactElement {
+export function Dialog({ title, message, content, buttons, requestClose }: OpenDialog): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useAnnouncement(title);
@@ -44,11 +44,14 @@ export function Dialog({ title, message, buttons, requestClose }: OpenDialog): R
               </Typography>
             )}
           </View>
-          <View style={styles.group}>
-            {buttons.map((button) => (
-              <Button key={button.label} {...button} />
-            ))}
-          </View>
+          {content}
+          {buttons.length > 0 && (
+            <View style={styles.group}>
+              {buttons.map((button) => (
+                <Button key={button.label} {...button} />
+              ))}
+            </View>
+          )}
         </ScrollView>
       </View>
     </Animated.View>

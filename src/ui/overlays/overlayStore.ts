@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { ButtonVariant } from '../primitives/Button';
 
@@ -10,6 +10,7 @@ interface OpenSheet {
 export interface OpenDialog {
   title: string;
   message?: string;
+  content?: ReactNode;
   buttons: readonly { label: string; variant: ButtonVariant; onPress: () => void }[];
   requestClose: () => void;
 }

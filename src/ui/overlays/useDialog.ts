@@ -1,11 +1,13 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import type { ButtonVariant } from '../primitives/Button';
-import { useOverlayStore, type OverlayStore } from './overlayStore';
+import { useOverlayStore, type OpenDialog, type OverlayStore } from './overlayStore';
 
 interface DialogText {
   title: string;
   message?: string;
+  /** Drawn between the message and the buttons. */
+  content?: ReactNode;
 }
 
 interface DialogOptions<Value> extends DialogText {
@@ -24,6 +26,8 @@ interface DialogControls {
   showDialog: <const Value>(options: DialogOptions<Value>) => Promise<Value | null>;
   /** Shows a two-button dialog, and resolves with true only when the user confirms. */
   showConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
+  /** Shows a dialog that the user cannot dismiss, and returns the function that closes it. */
+  showBlockingDialog: (options: DialogText) => () => void;
 }
 
 function createDialogControls(store: OverlayStore): DialogControls {
@@ -60,7 +64,16 @@ function createDialogControls(store: OverlayStore): DialogControls {
     return isConfirmed ?? false;
   }
 
-  return { showDialog, showConfirmation };
+  function showBlockingDialog(text: DialogText): () => void {
+    store.getState().dialog?.requestClose();
+    const dialog: OpenDialog = { ...text, buttons: [], requestClose: () => undefined };
+    store.setState({ dialog });
+    return () => {
+      if (store.getState().dialog === dialog) store.setState({ dialog: null });
+    };
+  }
+
+  return { showDialog, showConfirmation, showBlockingDialog };
 }
 
 /** The returned functions are referentially stable, and calling them does not re-render the caller. */
