@@ -20,6 +20,11 @@ export async function selectAwards(executor: SqlExecutor, taskIds: readonly stri
   return rows.map(parseAwardRow);
 }
 
+export async function selectAllAwards(executor: SqlExecutor): Promise<Award[]> {
+  const rows = await executor.selectRows<AwardRow>('SELECT * FROM awards ORDER BY taskId');
+  return rows.map(parseAwardRow);
+}
+
 export function saveAwards(executor: SqlExecutor, awards: readonly Award[]): Promise<void> {
   return upsertRows(executor, AWARD_TABLE, awards);
 }
