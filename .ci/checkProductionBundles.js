@@ -4,11 +4,17 @@ const assert = require('node:assert/strict');
 const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 
+/** An index map holds its sources in nested maps. */
+function listSources(sourceMap) {
+  return sourceMap.sources ?? sourceMap.sections.flatMap((section) => listSources(section.map));
+}
+
 /** Returns the bundled modules as paths from the repository root, such as `/src/App.tsx`. */
 function listBundledModules(bundleDirectory) {
   return readdirSync(bundleDirectory)
     .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap((fileName) => JSON.parse(readFileSync(path.join(bundleDirectory, fileName), 'utf8')).sources);
+    .map((fileName) => JSON.parse(readFileSync(path.join(bundleDirectory, fileName), 'utf8')))
+    .flatMap(listSources);
 }
 
 const [exportDirectory] = process.argv.slice(2);

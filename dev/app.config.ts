@@ -1,8 +1,10 @@
 import path from 'node:path';
 import { type ExpoConfig, getConfig } from 'expo/config';
 
+const REPOSITORY_ROOT = path.resolve(__dirname, '..');
+
 const { name, slug, scheme, version, orientation, userInterfaceStyle, experiments } = getConfig(
-  path.resolve(__dirname, '..'),
+  REPOSITORY_ROOT,
   { skipPlugins: true },
 ).exp;
 
@@ -15,7 +17,6 @@ const config: ExpoConfig = {
   orientation,
   userInterfaceStyle,
   experiments,
-  web: { favicon: '../assets/icon.png' },
 };
 
 export default config;

@@ -2,14 +2,14 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { BrowserPreview } from './browser/BrowserPreview';
 import { setUpBrowser } from './browser/setUpBrowser';
 import { DevApp } from './DevApp';
 
 function PhoneRoot(): ReactElement {
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <DevApp />
     </SafeAreaProvider>
   );
