@@ -15,6 +15,13 @@ jest.mock('@react-native-vector-icons/feather', () =>
 );
 // The test renderer has no native view tags, and a sheet warns when its scroll view lacks one.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+// Reanimated does not implement `scrollTo` under Jest, and reads the reduced-motion setting only on import.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  scrollTo: jest.fn(),
+  useReducedMotion: jest.fn(() => false),
+}));
 
 setUpTests();
 

@@ -5,14 +5,6 @@ import { getBoard } from '../../../domain/boards/boardCatalogue';
 import { BoardMap } from './BoardMap';
 import type { BoardMapProps } from './BoardScroller';
 
-// Reanimated does not implement `scrollTo` under Jest, and reads the reduced-motion setting only on import.
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated'),
-  scrollTo: jest.fn(),
-  useReducedMotion: jest.fn(),
-}));
-
 function buildMap(props: Partial<BoardMapProps>) {
   return (
     <BoardMap

@@ -13,12 +13,20 @@ const BOTTOM_Y = 88;
 interface BoardThumbnailProps extends Size {
   board: Board;
   themeId?: string;
+  /** Extra sky above the landmark, for a header that floats over the picture. */
+  topInset?: number;
 }
 
 /** A decorative picture of a board's horizon and landmark. The parent rounds the corners. */
-export function BoardThumbnail({ board, themeId, width, height }: BoardThumbnailProps): ReactElement {
+export function BoardThumbnail({
+  board,
+  themeId,
+  width,
+  height,
+  topInset = 0,
+}: BoardThumbnailProps): ReactElement {
   const boardStyle = useBoardStyle(board, themeId);
-  const scale = Math.min(width, height) / FOCUS_SIZE;
+  const scale = Math.min(width, height - topInset) / FOCUS_SIZE;
   const mapWidth = width / scale;
   const bounds = {
     left: -mapWidth / 2,

@@ -1,0 +1,71 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BOARDS, getBoard } from '../../domain/boards/boardCatalogue';
+import type { EquippedCosmetics } from '../../domain/cosmetics/Cosmetic';
+import { isActiveBoardFrozen } from '../../domain/rewards/boardProgress';
+import { formatCount } from '../../domain/text/formatCount';
+import { type AdventureProgress, recordBoardVisit } from '../../services/rewards/boardVisits';
+import { Avatar } from '../../ui/illustrations/avatar/Avatar';
+import { BoardMap } from '../../ui/illustrations/board/BoardMap';
+import { BOARD_AVATAR_SIZE } from '../../ui/illustrations/board/layout/viewport';
+import { useBoardStyle } from '../../ui/illustrations/board/useBoardStyle';
+import { Screen } from '../../ui/primitives/Screen';
+import { Typography } from '../../ui/primitives/Typography';
+import { useTabBarClearance } from '../../ui/theme/useTabBarClearance';
+import { useIsPro, useServiceContext } from '../session';
+import { AdventureHeader } from './AdventureHeader';
+import { describeMap } from './describeMap';
+import { FrozenBoardCard } from './FrozenBoardCard';
+import { useElementSize } from '../../ui/illustrations/board/useElementSize';
+
+interface AdventureContentProps {
+  progress: AdventureProgress;
+  cosmetics: EquippedCosmetics;
+}
+
+export function AdventureContent({ progress, cosmetics }: AdventureContentProps): ReactElement {
+  const context = useServiceContext();
+  const isPro = useIsPro();
+  const board = getBoard(progress.activeBoardId);
+  const isFrozen = isActiveBoardFrozen(progress, { boards: BOARDS, isPro });
+  const boardStyle = useBoardStyle(board, cosmetics.theme, isFrozen);
+  const tabBarClearance = useTabBarClearance();
+  const [headerSize, handleHeaderLayout] = useElementSize();
+  const [frozenCardSize, handleFrozenCardLayout] = useElementSize();
+
+  useEffect(() => void recordBoardVisit(context, progress), [context, progress]);
+
+  return (
+    <Screen edges={[]} statusBarStyle={boardStyle.statusBarStyle}>
+      <BoardMap
+        board={board}
+        themeId={cosmetics.theme}
+        nodeIndex={progress.nodeIndex}
+        previousNodeIndex={isFrozen ? undefined : progress.visitedNodeIndex}
+        onHopEnd={() => context.haptics.playEffect('selection')}
+        avatar={
+          <Avatar cosmetics={cosmetics} expression={isFrozen ? 'asleep' : 'idle'} size={BOARD_AVATAR_SIZE} />
+        }
+        caption={
+          !isFrozen && (
+            <Typography variant="caption" weight="semibold">
+              {formatCount(progress.remainingTaskCount, 'task')} to move on
+            </Typography>
+          )
+        }
+        isFrozen={isFrozen}
+        topInset={headerSize.height}
+        bottomInset={tabBarClearance + (isFrozen ? frozenCardSize.height : 0)}
+        aria-label={describeMap(board, progress.nodeIndex)}
+      />
+      <View style={[styles.overlay, { paddingBottom: tabBarClearance }]}>
+        <AdventureHeader progress={progress} boardStyle={boardStyle} onLayout={handleHeaderLayout} />
+        {isFrozen && <FrozenBoardCard onLayout={handleFrozenCardLayout} />}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, justifyContent: 'space-between', pointerEvents: 'box-none' },
+});

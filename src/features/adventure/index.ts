@@ -1,0 +1,2 @@
+export { AdventureScreen } from './AdventureScreen';
+export { MilestoneCelebration } from './MilestoneCelebration';

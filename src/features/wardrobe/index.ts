@@ -1,0 +1,3 @@
+export { CoinBalance } from './CoinBalance';
+export { NegativeBalanceBanner } from './NegativeBalanceBanner';
+export { WardrobeScreen } from './WardrobeScreen';
