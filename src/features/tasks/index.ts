@@ -6,3 +6,5 @@ export { useCarryTask } from './useCarryTask';
 export { useDeleteTask } from './useDeleteTask';
 export { useReminderWarning } from './useReminderWarning';
 export { useTaskCompletion } from './useTaskCompletion';
+export { buildTaskRowItems, type TaskRowItem } from './buildTaskRowItems';
+export { GroupedTaskRow } from './GroupedTaskRow';

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IsoDate } from '../../domain/dates/isoDate';
-import { GroupedRow } from '../../ui/primitives/GroupedRow';
 import { Typography } from '../../ui/primitives/Typography';
 import { spacing } from '../../ui/theme/spacing';
-import { AreaIcon, SwipeableTaskRow } from '../tasks';
+import { AreaIcon, GroupedTaskRow } from '../tasks';
 import type { TodayItem } from './buildTodayItems';
 
 interface TodayListItemProps {
@@ -13,18 +12,7 @@ interface TodayListItemProps {
 }
 
 export function TodayListItem({ item, today }: TodayListItemProps): ReactElement {
-  if (item.type === 'task') {
-    return (
-      <GroupedRow isFirst={item.isFirst} isLast={item.isLast} style={styles.row}>
-        <SwipeableTaskRow
-          task={item.task}
-          area={item.area}
-          parentTitle={item.task.parentTitle}
-          impliedDate={today}
-        />
-      </GroupedRow>
-    );
-  }
+  if (item.type === 'task') return <GroupedTaskRow item={item} impliedDate={today} />;
   return (
     <View style={styles.areaHeader}>
       <AreaIcon area={item.area} size="sm" />
@@ -39,7 +27,6 @@ export function TodayListItem({ item, today }: TodayListItemProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: spacing.gutter },
   areaHeader: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,8 @@
 import type { Area } from '../../domain/areas/Area';
 import type { TaskListItem } from '../../domain/tasks/Task';
+import { buildTaskRowItems, type TaskRowItem } from '../tasks';
 
-export type TodayItem =
-  | { type: 'area'; key: string; area: Area; openTaskCount: number }
-  | { type: 'task'; key: string; area: Area; task: TaskListItem; isFirst: boolean; isLast: boolean };
+export type TodayItem = TaskRowItem | { type: 'area'; key: string; area: Area; openTaskCount: number };
 
 /** Returns a header followed by its task rows for each of `areas` that has any of `tasks`. */
 export function buildTodayItems(areas: readonly Area[], tasks: readonly TaskListItem[]): TodayItem[] {
@@ -11,12 +10,6 @@ export function buildTodayItems(areas: readonly Area[], tasks: readonly TaskList
     const areaTasks = tasks.filter((task) => task.areaId === area.id);
     if (areaTasks.length === 0) return [];
     const openTaskCount = areaTasks.filter((task) => task.status === 'open').length;
-    return [
-      { type: 'area', key: area.id, area, openTaskCount },
-      ...areaTasks.map((task, index): TodayItem => {
-        const isLast = index === areaTasks.length - 1;
-        return { type: 'task', key: task.id, area, task, isFirst: index === 0, isLast };
-      }),
-    ];
+    return [{ type: 'area', key: area.id, area, openTaskCount }, ...buildTaskRowItems(areaTasks, areas)];
   });
 }

@@ -50,3 +50,31 @@ export function selectNextTasks(
     [areaId, limit],
   );
 }
+
+/** Returns non-cancelled tasks due `today` or later by date, then undated tasks that are open or were completed `today`. */
+export function selectUpcomingTasks(executor: SqlExecutor, today: IsoDate): Promise<TaskListItem[]> {
+  return selectTaskListItems(
+    executor,
+    `WHERE rowid IN (
+       SELECT rowid FROM tasks INDEXED BY tasksByDueDate WHERE dueDate >= ? AND status <> 'cancelled'
+       UNION ALL SELECT rowid FROM tasks INDEXED BY openTasksByDueDate WHERE status = 'open' AND dueDate IS NULL
+       UNION ALL SELECT rowid FROM tasks INDEXED BY tasksByCompletedDate WHERE completedDate = ? AND dueDate IS NULL
+     ) AND ${IS_IN_ACTIVE_AREA}
+     ORDER BY dueDate NULLS LAST, ${DAY_ORDER}`,
+    [today, today],
+  );
+}
+
+/** Returns the tasks that contain every one of `terms`: open, then done, then cancelled, each newest first. */
+export function selectMatchingTasks(
+  executor: SqlExecutor,
+  terms: readonly string[],
+  limit: number,
+): Promise<TaskListItem[]> {
+  return selectTaskListItems(
+    executor,
+    `INDEXED BY tasksForSearch WHERE ${terms.map(() => 'instr(searchText, ?) > 0').join(' AND ')}
+     ORDER BY status DESC, updatedAt DESC LIMIT ?`,
+    [...terms, limit],
+  );
+}

@@ -1,0 +1,1 @@
+export { useReminderResponses } from './useReminderResponses';

@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+import { createTestContext } from '../../../tests/helpers/createTestContext';
+import { enterText, pressButton, renderApp } from '../../../tests/helpers/renderApp';
+import { addTaskChain } from '../../../tests/helpers/tasks';
+
+async function submitSearch(query: string) {
+  const context = await createTestContext();
+  await addTaskChain(context, ['Launch', 'Book the café']);
+  await renderApp(context);
+  await pressButton('Search');
+  await enterText('Search tasks', query);
+}
+
+it('shows a match with its area and parent', async () => {
+  await submitSearch('cafe');
+
+  expect(screen.getByRole('button', { name: 'Book the café, in Work, part of Launch' })).toBeOnTheScreen();
+});
+
+it('says when nothing matches', async () => {
+  await submitSearch('zebra');
+
+  expect(screen.getByText('No tasks match')).toBeOnTheScreen();
+});
+
+it('returns to the prompt when the search is cleared', async () => {
+  await submitSearch('cafe');
+
+  await pressButton('Clear search');
+
+  expect(screen.getByText('Find any task')).toBeOnTheScreen();
+});
