@@ -12,3 +12,8 @@ textarea:focus {
 textarea {
   field-sizing: content;
 }
+
+/* A browser scrolls a sheet's clipping container to reveal a field that is focused while the sheet rises. */
+[style*='overflow: hidden'] {
+  overflow: clip !important;
+}
