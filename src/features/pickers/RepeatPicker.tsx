@@ -17,7 +17,6 @@ const PRESET_RULES: readonly RepeatRule[] = [
   { unit: 'day', interval: 1, weekdays: [] },
   { unit: 'week', interval: 1, weekdays: [1, 2, 3, 4, 5] },
   WEEKLY_RULE,
-  { unit: 'week', interval: 2, weekdays: [] },
   { unit: 'month', interval: 1, weekdays: [] },
   { unit: 'year', interval: 1, weekdays: [] },
 ];

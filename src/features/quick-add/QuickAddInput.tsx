@@ -29,8 +29,6 @@ export function QuickAddInput({ ref, store, matches, onSubmit }: QuickAddInputPr
   const { colours } = useTheme();
   const text = useStore(store, (draft) => draft.text);
   const isHighlighted = matches.length > 0;
-  // Android reads the value of `transparent` as an unset colour.
-  const invisibleColour = `${colours.text}00`;
   return (
     <View>
       {isHighlighted && (
@@ -52,7 +50,7 @@ export function QuickAddInput({ ref, store, matches, onSubmit }: QuickAddInputPr
       <BareTextInput
         ref={ref}
         label="Task title"
-        placeholder="Add a task, like “Gym Friday 6pm”"
+        placeholder="Try “Gym Friday 6pm”"
         variant="heading"
         value={text}
         onChangeText={(nextText) => store.setState({ text: nextText })}
@@ -63,7 +61,7 @@ export function QuickAddInput({ ref, store, matches, onSubmit }: QuickAddInputPr
         submitBehavior="submit"
         returnKeyType="done"
         textBreakStrategy="simple"
-        style={[styles.text, isHighlighted ? { color: invisibleColour } : styles.scrollable]}
+        style={[styles.text, isHighlighted ? styles.transparent : styles.scrollable]}
       />
     </View>
   );
@@ -77,5 +75,6 @@ const styles = StyleSheet.create({
     textAlignVertical: 'top',
   },
   copy: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  transparent: { color: 'transparent' },
   scrollable: { maxHeight: MAX_INPUT_HEIGHT },
 });

@@ -14,7 +14,7 @@ import { useQuickAdd } from '../quick-add';
 import { TaskRow } from '../tasks';
 
 /** The rows are not virtualized, so a long list is revealed in pages. */
-const PAGE_SIZE = 20;
+const PAGE_SIZE = 10;
 
 interface SubtaskSectionProps {
   detail: TaskDetail;

@@ -37,6 +37,7 @@ export function TaskForm({ detail, area }: TaskFormProps): ReactElement {
         </View>
         <TaskNotices task={task} area={area} />
         <ScheduleTiles {...editor} />
+        <SubtaskSection detail={detail} area={area} />
         <PriorityControl {...editor} />
         <ListGroup>
           <ReminderRow {...editor} />
@@ -57,7 +58,6 @@ export function TaskForm({ detail, area }: TaskFormProps): ReactElement {
           />
           <LocationRows detail={detail} area={area} />
         </ListGroup>
-        <SubtaskSection detail={detail} area={area} />
       </ScreenScrollView>
       <TaskFooter task={task} />
     </>
