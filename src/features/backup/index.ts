@@ -1,0 +1,2 @@
+export { DataSettingsSection } from './DataSettingsSection';
+export { RestoreFromExportButton } from './RestoreFromExportButton';

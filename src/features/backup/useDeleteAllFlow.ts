@@ -1,0 +1,54 @@
+import { deleteAllData } from '../../services/backup/deleteAllData';
+import type { ServiceContext } from '../../services/ServiceContext';
+import { useDialog } from '../../ui/overlays/useDialog';
+import { useToast } from '../../ui/overlays/useToast';
+import { useExportFlow } from './useExportFlow';
+
+export const DELETE_FAILURE_MESSAGE = 'Your data could not be deleted, so nothing has changed. Try again.';
+
+/** Returns a function that offers an export, confirms, and then deletes all data. */
+export function useDeleteAllFlow(): (context: ServiceContext) => Promise<void> {
+  const { showDialog, showConfirmation, showBlockingDialog } = useDialog();
+  const { showToast } = useToast();
+  const runExportFlow = useExportFlow();
+
+  async function confirmDeletion(context: ServiceContext): Promise<boolean> {
+    const shouldExport = await showDialog({
+      title: 'Export a copy first?',
+      message: 'Inktrail keeps no copy of your data. Once it is deleted, only an export can bring it back.',
+      actions: [
+        { label: 'Export first', value: true, variant: 'primary' },
+        { label: 'Continue without one', value: false },
+        { label: 'Cancel', value: null, variant: 'text' },
+      ],
+    });
+    if (shouldExport === null) return false;
+    if (shouldExport && !(await runExportFlow(context))) return false;
+
+    const sentences = [
+      shouldExport && 'Check first that your export was saved.',
+      'This removes all your tasks, areas, history, rewards and settings for good.',
+      context.session.getState().isPro && 'It does not cancel your subscription.',
+    ];
+    return showConfirmation({
+      title: 'Delete all data?',
+      message: sentences.filter(Boolean).join(' '),
+      confirmLabel: 'Delete everything',
+      isDestructive: true,
+    });
+  }
+
+  return async function runDeleteAllFlow(context) {
+    if (!(await confirmDeletion(context))) return;
+    const closeDialog = showBlockingDialog({ title: 'Deleting your data', message: 'This takes a moment.' });
+    const { isComplete } = await deleteAllData(context).finally(closeDialog);
+    showToast(
+      isComplete
+        ? { message: 'All your data was deleted.' }
+        : {
+            message: 'Your tasks were deleted, but some data remains. Uninstall Inktrail to remove it.',
+            tone: 'danger',
+          },
+    );
+  };
+}
