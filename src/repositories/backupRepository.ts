@@ -1,7 +1,7 @@
 import type { Backup, BackupLists, BackupTask } from '../domain/backup/Backup';
 import { forEachPage, type ProgressListener, ROWS_PER_PAGE } from '../domain/backup/progressReporting';
-import type { SqlExecutor } from '../platform/Database';
 import { createInsertChange } from '../domain/RowChange';
+import type { SqlExecutor } from '../platform/Database';
 import { saveAreaChanges, selectAreas } from './areaRepository';
 import { saveAwards, selectAllAwards } from './awardRepository';
 import { saveImportRecords, selectImportRecords } from './importRecordRepository';
@@ -60,7 +60,7 @@ async function selectTasksInRowOrder(
        WHERE rowid > coalesce((SELECT rowid FROM tasks WHERE id = ?), 0) ORDER BY rowid LIMIT ?`,
       [tasks.at(-1)?.id ?? null, ROWS_PER_PAGE],
     );
-    for (const task of page) tasks.push({ ...task, rowIndex: tasks.length });
+    for (const task of page) tasks.push({ rowIndex: tasks.length, ...task });
     await onProgress(tasks.length / taskCount);
   }
   return tasks;

@@ -31,8 +31,8 @@ const SectionsSchema = v.object({
 });
 
 /**
- * Returns `input` without its unknown fields. Rejects with a `ValidationError` that names the first
- * row that the database or the app's rules would not accept.
+ * Normalizes the rows of `input` in place and returns them as a `Backup`. Rejects with a
+ * `ValidationError` that names the first row that the database or the app's rules would not accept.
  */
 export async function validateBackup(input: unknown, onProgress: ProgressListener): Promise<Backup> {
   const sections = parseWithSchema(SectionsSchema, input, () => 'The export');
@@ -59,13 +59,15 @@ async function parseTasks(rows: unknown[], onProgress: ProgressListener): Promis
   return tasks;
 }
 
+/** Assigns the parsed fields to the original rows, because a second object for each task costs over 1 KB. */
 function parseRows<Row>(
   listName: ListName,
   schema: v.GenericSchema<unknown, Row>,
   rows: unknown[],
   startIndex = 0,
 ): Row[] {
-  return rows.map((row, index) =>
-    parseWithSchema(schema, row, () => describeRow(listName, startIndex + index, row)),
-  );
+  return rows.map((row, index) => {
+    const fields = parseWithSchema(schema, row, () => describeRow(listName, startIndex + index, row));
+    return Object.assign(row as object, fields);
+  });
 }
