@@ -71,5 +71,6 @@ export class FakeBilling implements Billing {
     const { billing } = this.settings.getState();
     if (billing === 'failing') throw new Error('Simulated fault: billing=failing');
     if (billing === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_DELAY_MS));
+    if (billing === 'hangs') await new Promise(() => undefined);
   }
 }

@@ -11,7 +11,7 @@ const PERMISSION_STATES = [
 
 /** The allowed values of each multiple-choice setting. */
 export const SETTING_OPTIONS = {
-  billing: ['free', 'active', 'expired', 'slow', 'failing'],
+  billing: ['free', 'active', 'expired', 'slow', 'hangs', 'failing'],
   purchase: ['purchased', 'pending', 'cancelled'],
   cameraPermission: PERMISSION_STATES,
   notificationPermission: PERMISSION_STATES,
