@@ -38,6 +38,8 @@ async function openFrozenBoard(page: Page) {
   await openTab(page, 'Today');
   await toggleTasks(page, 3);
   await openTab(page, 'Adventure');
+  await expect(getBoardButton(page)).toContainText('Step 1 of 29');
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden();
   await changeSettings(page, { billing: 'expired' });
   await expect(page.getByText('This board is paused')).toBeVisible();
 }

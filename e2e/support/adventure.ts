@@ -38,7 +38,7 @@ export async function openWardrobe(page: Page) {
 }
 
 export async function selectItem(page: Page, tabName: string, itemName: string) {
-  await page.getByRole('radio', { name: tabName, exact: true }).tap();
+  await page.getByRole('tab', { name: tabName }).tap();
   await page.getByRole('radio', { name: `${itemName},` }).tap();
 }
 

@@ -9,14 +9,18 @@ import { Avatar } from '../../ui/illustrations/avatar/Avatar';
 import { BoardMap } from '../../ui/illustrations/board/BoardMap';
 import { BOARD_AVATAR_SIZE } from '../../ui/illustrations/board/layout/viewport';
 import { useBoardStyle } from '../../ui/illustrations/board/useBoardStyle';
+import { useElementSize } from '../../ui/illustrations/board/useElementSize';
 import { Screen } from '../../ui/primitives/Screen';
 import { Typography } from '../../ui/primitives/Typography';
+import { spacing } from '../../ui/theme/spacing';
 import { useTabBarClearance } from '../../ui/theme/useTabBarClearance';
 import { useIsPro, useServiceContext } from '../session';
 import { AdventureHeader } from './AdventureHeader';
 import { describeMap } from './describeMap';
 import { FrozenBoardCard } from './FrozenBoardCard';
-import { useElementSize } from '../../ui/illustrations/board/useElementSize';
+
+/** Keeps the avatar on the first nodes above the Undo toast of the tick that moved it. */
+const TOAST_CLEARANCE = spacing.lg;
 
 interface AdventureContentProps {
   progress: AdventureProgress;
@@ -55,7 +59,7 @@ export function AdventureContent({ progress, cosmetics }: AdventureContentProps)
         }
         isFrozen={isFrozen}
         topInset={headerSize.height}
-        bottomInset={tabBarClearance + (isFrozen ? frozenCardSize.height : 0)}
+        bottomInset={tabBarClearance + (isFrozen ? frozenCardSize.height : TOAST_CLEARANCE)}
         aria-label={describeMap(board, progress.nodeIndex)}
       />
       <View style={[styles.overlay, { paddingBottom: tabBarClearance }]}>

@@ -46,8 +46,7 @@ export function AdventureHeader({ progress, boardStyle, onLayout }: AdventureHea
         <IconButton
           icon="help-circle"
           label="How rewards work"
-          variant="plain"
-          colour={boardStyle.headerTextColour}
+          variant={boardStyle.isDark ? 'overDarkScene' : 'overLightScene'}
           onPress={() => setOpenSheet('rewards')}
         />
       </View>

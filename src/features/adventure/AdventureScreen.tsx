@@ -1,21 +1,20 @@
 import type { ReactElement } from 'react';
-import { getEquippedCosmetics } from '../../services/cosmetics/getEquippedCosmetics';
 import { getAdventureProgress } from '../../services/rewards/boardVisits';
 import { LargeTitleHeader } from '../../ui/primitives/LargeTitleHeader';
 import { Screen } from '../../ui/primitives/Screen';
 import { useTabBarClearance } from '../../ui/theme/useTabBarClearance';
+import { useEquippedCosmetics } from '../avatar';
 import { QueryFallback, useServiceQuery } from '../session';
 import { AdventureContent } from './AdventureContent';
 
 export function AdventureScreen(): ReactElement {
   const paddingBottom = useTabBarClearance();
   // No other screen shares this key, so new progress, and the hop that it starts, wait until the tab is focused.
-  const { data, isError } = useServiceQuery(['adventure'], async (context) => ({
-    progress: await getAdventureProgress(context),
-    cosmetics: await getEquippedCosmetics(context),
-  }));
+  const { data: progress, isError } = useServiceQuery(['adventure'], getAdventureProgress);
+  const cosmetics = useEquippedCosmetics();
 
-  if (data && !isError) return <AdventureContent progress={data.progress} cosmetics={data.cosmetics} />;
+  if (progress && cosmetics && !isError)
+    return <AdventureContent progress={progress} cosmetics={cosmetics} />;
   return (
     <Screen style={{ paddingBottom }}>
       <LargeTitleHeader title="Adventure" />

@@ -8,6 +8,7 @@ import { Typography } from '../../ui/primitives/Typography';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
 import { radii } from '../../ui/theme/radii';
 import { spacing } from '../../ui/theme/spacing';
+import { useIsTextLarge } from '../../ui/theme/useIsTextLarge';
 import type { BoardStatus } from './describeBoardStatus';
 
 const THUMBNAIL_SIZE = 88;
@@ -21,19 +22,21 @@ interface BoardOptionProps {
 
 export function BoardOption({ board, status, isActive, onPress }: BoardOptionProps): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
+  const optionStyle = [styles.option, !isTextLarge && styles.inlineOption];
   const content = (
     <>
       <View style={styles.thumbnail}>
         <BoardThumbnail board={board} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
       </View>
-      <View style={styles.texts}>
+      <View style={!isTextLarge && styles.flexible}>
         <Typography variant="bodyStrong">{board.name}</Typography>
         <Typography variant="caption" tone="secondary">
           {board.description}
         </Typography>
         <View style={styles.status}>
           <Icon name={status.icon} size="xs" tone={status.tone} />
-          <Typography variant="caption" weight="semibold" tone={status.tone} style={styles.texts}>
+          <Typography variant="caption" weight="semibold" tone={status.tone} style={styles.flexible}>
             {status.text}
           </Typography>
         </View>
@@ -43,7 +46,7 @@ export function BoardOption({ board, status, isActive, onPress }: BoardOptionPro
 
   if (!status.isSelectable) {
     return (
-      <View accessible style={styles.option}>
+      <View accessible style={optionStyle}>
         {content}
       </View>
     );
@@ -53,25 +56,26 @@ export function BoardOption({ board, status, isActive, onPress }: BoardOptionPro
       label={`${board.name}, ${status.text}`}
       accessibilityHint={board.description}
       onPress={onPress}
-      style={[styles.option, isActive && styles.activeOption]}
+      style={[optionStyle, isActive && styles.activeOption]}
     >
       {content}
-      <Icon name={isActive ? 'check' : 'chevron-right'} tone={isActive ? 'accent' : 'secondary'} />
+      {!isTextLarge && (
+        <Icon name={isActive ? 'check' : 'chevron-right'} tone={isActive ? 'accent' : 'secondary'} />
+      )}
     </PressableBase>
   );
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
   option: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     marginHorizontal: spacing.sm,
     padding: spacing.sm,
     borderRadius: radii.xl,
   },
+  inlineOption: { flexDirection: 'row', alignItems: 'center' },
   activeOption: { backgroundColor: colours.accentContainer },
-  thumbnail: { overflow: 'hidden', borderRadius: radii.md },
-  texts: { flex: 1 },
+  thumbnail: { width: THUMBNAIL_SIZE, overflow: 'hidden', borderRadius: radii.md },
+  flexible: { flex: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
 }));

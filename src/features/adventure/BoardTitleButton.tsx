@@ -27,7 +27,13 @@ export function BoardTitleButton({ progress, colour, onPress }: BoardTitleButton
       style={styles.shrinkable}
     >
       <View style={styles.title}>
-        <Typography variant="title" style={styles.shrinkable} {...textProps}>
+        <Typography
+          variant="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.shrinkable}
+          {...textProps}
+        >
           {board.name}
         </Typography>
         <Icon name="chevron-down" colour={colour} />

@@ -1,29 +1,24 @@
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { getBoard } from '../../domain/boards/boardCatalogue';
-import { BoardThumbnail } from '../../ui/illustrations/board/BoardThumbnail';
 import { CoinIcon } from '../../ui/illustrations/CoinIcon';
 import { Icon } from '../../ui/primitives/Icon';
 import { Typography } from '../../ui/primitives/Typography';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
-import { layout } from '../../ui/theme/layout';
 import { motion } from '../../ui/theme/motion';
 import { radii } from '../../ui/theme/radii';
 import { spacing } from '../../ui/theme/spacing';
 import { MAX_HEADER_FONT_SCALE } from '../../ui/theme/textVariants';
-import { UserAvatar } from '../avatar';
+import { CelebrationPicture } from './CelebrationPicture';
 import type { Celebration } from './describeMilestones';
 
-const PICTURE_SIZE = 76;
-const AVATAR_SIZE = 66;
 const INITIAL_SCALE = 0.8;
 const TEXT_PROPS = { maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE };
 
 export function CelebrationCard({
   title,
   message,
-  boardId,
+  finishedBoardId,
   coins,
   additionalLevel,
 }: Celebration): ReactElement {
@@ -35,19 +30,12 @@ export function CelebrationCard({
 
   return (
     <Animated.View style={[styles.card, scaleStyle]}>
-      <View style={styles.picture}>
-        {boardId !== null && (
-          <View style={StyleSheet.absoluteFill}>
-            <BoardThumbnail board={getBoard(boardId)} width={PICTURE_SIZE} height={PICTURE_SIZE} />
-          </View>
-        )}
-        <UserAvatar expression="happy" size={AVATAR_SIZE} />
-      </View>
+      <CelebrationPicture finishedBoardId={finishedBoardId} />
       <View style={styles.texts}>
-        <Typography variant="subheading" weight="bold" {...TEXT_PROPS}>
+        <Typography variant="subheading" weight="bold" tone="onAccent" {...TEXT_PROPS}>
           {title}
         </Typography>
-        <Typography variant="caption" tone="secondary" {...TEXT_PROPS}>
+        <Typography variant="caption" tone="onAccent" {...TEXT_PROPS}>
           {message}
         </Typography>
         <View style={styles.badges}>
@@ -80,19 +68,8 @@ const useStyles = createThemedStyles(({ colours, shadows }) => ({
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.xl,
-    borderWidth: layout.borderWidth,
-    borderColor: colours.border,
-    backgroundColor: colours.surface,
+    backgroundColor: colours.accent,
     boxShadow: shadows.overlay,
-  },
-  picture: {
-    width: PICTURE_SIZE,
-    height: PICTURE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.md,
-    backgroundColor: colours.accentContainer,
   },
   texts: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },

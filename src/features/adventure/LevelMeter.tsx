@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { getLevel, XP_PER_LEVEL } from '../../domain/rewards/Progress';
+import { useElementSize } from '../../ui/illustrations/board/useElementSize';
 import { ProgressBar } from '../../ui/primitives/ProgressBar';
 import { Typography } from '../../ui/primitives/Typography';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
@@ -8,7 +9,6 @@ import { layout } from '../../ui/theme/layout';
 import { radii } from '../../ui/theme/radii';
 import { spacing } from '../../ui/theme/spacing';
 import { MAX_HEADER_FONT_SCALE } from '../../ui/theme/textVariants';
-import { useElementSize } from '../../ui/illustrations/board/useElementSize';
 
 const BADGE_SIZE = 34;
 /** At the default text size. A narrower meter leaves the level to its badge and shows only the XP total. */

@@ -15,7 +15,7 @@ const EXITING_ANIMATION = FadeOut.duration(motion.fadeDurationMs);
 
 /** Shows recent milestones at the top of the screen, away from toasts. Touches pass through it. */
 export function MilestoneCelebration(): ReactElement | null {
-  const top = useSafeAreaInsets().top + spacing.sm;
+  const top = useSafeAreaInsets().top + spacing.xs;
   const isMotionReduced = useReducedMotion();
   const celebration = describeMilestones(useRecentMilestones());
   const announcement = celebration && formatAnnouncement(celebration);
@@ -32,12 +32,12 @@ export function MilestoneCelebration(): ReactElement | null {
   if (celebration === null) return null;
   return (
     <Animated.View key={announcement} exiting={EXITING_ANIMATION} style={[styles.celebration, { top }]}>
-      {!isMotionReduced && <Confetti />}
       <CelebrationCard {...celebration} />
+      {!isMotionReduced && <Confetti />}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  celebration: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'none' },
+  celebration: { position: 'absolute', left: spacing.sm, right: spacing.sm, pointerEvents: 'none' },
 });

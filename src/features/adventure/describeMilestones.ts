@@ -4,8 +4,7 @@ import { COINS_PER_CHECKPOINT, type Milestone, XP_PER_LEVEL } from '../../domain
 export interface Celebration {
   title: string;
   message: string;
-  /** The board pictured behind the avatar. Null when only a level was reached. */
-  boardId: string | null;
+  finishedBoardId: string | null;
   /** The checkpoint payouts. The finish of a board is a checkpoint too. */
   coins: number;
   /** A level that was reached along with the milestone in `title`. */
@@ -23,18 +22,24 @@ export function describeMilestones(milestones: readonly Milestone[]): Celebratio
   if (finish) {
     const title = `${getBoard(finish.boardId).name} finished!`;
     const message = `Next up: ${getBoard(finish.nextBoardId).name}.`;
-    return { title, message, boardId: finish.boardId, coins, additionalLevel: level };
+    return { title, message, finishedBoardId: finish.boardId, coins, additionalLevel: level };
   }
   const checkpoint = checkpoints.at(-1);
   if (checkpoint) {
     const title =
       checkpoints.length > 1 ? `${checkpoints.length} checkpoints reached!` : 'Checkpoint reached!';
     const message = `Onward through ${getBoard(checkpoint.boardId).name}.`;
-    return { title, message, boardId: checkpoint.boardId, coins, additionalLevel: level };
+    return { title, message, finishedBoardId: null, coins, additionalLevel: level };
   }
   if (level === null) return null;
   const message = `${(level * XP_PER_LEVEL).toLocaleString('en')} XP, one task at a time.`;
-  return { title: `You reached level ${level}!`, message, boardId: null, coins, additionalLevel: null };
+  return {
+    title: `You reached level ${level}!`,
+    message,
+    finishedBoardId: null,
+    coins,
+    additionalLevel: null,
+  };
 }
 
 export function formatAnnouncement({ title, message, coins, additionalLevel }: Celebration): string {

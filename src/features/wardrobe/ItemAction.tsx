@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { buyCosmetic, equipCosmetic, unequipSlot } from '../../services/cosmetics/cosmeticWrites';
 import { useToast } from '../../ui/overlays/useToast';
 import { Button } from '../../ui/primitives/Button';
+import { useIsTextLarge } from '../../ui/theme/useIsTextLarge';
 import { useRequirePro } from '../paywall';
 import { useServiceAction } from '../session';
 import { CoinPrice } from './CoinPrice';
@@ -13,6 +14,7 @@ export function ItemAction({ item }: { item: WardrobeItem }): ReactElement | nul
   const { runAction } = useServiceAction();
   const { showToast } = useToast();
   const requirePro = useRequirePro();
+  const isTextLarge = useIsTextLarge();
   const { id, name, slot, coinPrice, status } = item;
   const labels = SLOT_LABELS[slot];
 
@@ -41,7 +43,7 @@ export function ItemAction({ item }: { item: WardrobeItem }): ReactElement | nul
     case 'unaffordable':
       return (
         <Button
-          label={`Get ${name} for`}
+          label={isTextLarge ? 'Get for' : `Get ${name} for`}
           aria-label={`Get ${name} for ${coinPrice} coins`}
           trailing={<CoinPrice coinPrice={coinPrice} variant="bodyStrong" tone="onAccent" />}
           isDisabled={status === 'unaffordable'}

@@ -44,7 +44,13 @@ export function ItemTile({ item, width, isSelected, onPress, children }: ItemTil
       style={[styles.tile, isSelected && styles.selectedTile, { width }]}
     >
       {children}
-      <Typography variant="label" weight="semibold" align="center" style={styles.name}>
+      <Typography
+        variant="label"
+        weight="semibold"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.name}
+      >
         {item.name}
       </Typography>
       {ownershipLabel === null ? (
@@ -82,7 +88,7 @@ const useStyles = createThemedStyles(({ colours }) => ({
     backgroundColor: colours.accentContainer,
     boxShadow: `0 0 0 1px ${colours.accentForeground}`,
   },
-  name: { marginTop: spacing.sm },
+  name: { maxWidth: '100%', marginTop: spacing.sm },
   lockBadge: {
     position: 'absolute',
     top: spacing.xs,

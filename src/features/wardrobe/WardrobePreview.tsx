@@ -43,7 +43,7 @@ export function WardrobePreview({
     <View style={[styles.preview, size, { paddingTop: top }]}>
       <View style={StyleSheet.absoluteFill}>
         {board ? (
-          <BoardThumbnail board={board} themeId={cosmetics.theme} topInset={top + spacing.xl} {...size} />
+          <BoardThumbnail board={board} themeId={cosmetics.theme} topInset={top + HEADER_HEIGHT} {...size} />
         ) : (
           <Landscape timeOfDay={timeOfDay} backgroundColour={colours.background} {...size} />
         )}

@@ -5,7 +5,7 @@ import { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { DecorativeSvg } from '../DecorativeSvg';
 
 const FADE_HEIGHT = 56;
-const FADE_IN_SCROLL_RANGE = [24, 110];
+const FADE_IN_SCROLL_RANGE = [8, 56];
 
 interface HeaderScrimProps {
   colour: string;
