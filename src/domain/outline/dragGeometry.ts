@@ -61,6 +61,11 @@ export function getDropTarget(geometry: DragGeometry, top: number, translationX:
   return { index, depth: Math.max(minDepth, Math.min(maxDepth, requestedDepth)) };
 }
 
+export function areTargetsEqual(first: DropTarget, second: DropTarget | null): boolean {
+  'worklet';
+  return first.index === second?.index && first.depth === second.depth;
+}
+
 /** Returns -1 or 1 when the row at `index` shifts up or down to free `targetIndex`, otherwise 0. */
 export function getShiftDirection(index: number, sourceIndex: number, targetIndex: number): -1 | 0 | 1 {
   if (index > sourceIndex && index <= targetIndex) return -1;

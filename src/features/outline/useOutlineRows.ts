@@ -20,6 +20,7 @@ export interface OutlineRows {
   activeRows: OutlineRow[];
   completed: CompletedSection;
   toggleCompleted: () => void;
+  /** Repeated calls request the same page until it has loaded. */
   loadNextPage: () => void;
   /** Resolves when the next render will show the latest commit. */
   waitForRefetch: () => Promise<unknown>;
@@ -35,7 +36,8 @@ export function useOutlineRows(areaId: string, collapsedIds: readonly string[]):
   const collapsedIdSet = new Set(collapsedIds);
 
   function loadNextPage(): void {
-    if (isExpanded && finishedRoots.length < finishedCount) setLimit(limit + COMPLETED_PAGE_SIZE);
+    if (isExpanded && finishedRoots.length < finishedCount)
+      setLimit(finishedRoots.length + COMPLETED_PAGE_SIZE);
   }
 
   return {

@@ -27,13 +27,13 @@ export function DragPreview({ drag, tracking, children }: DragPreviewProps): Rea
   const { source, target, startTop, isReleased } = drag;
   const { translation, targetTop } = tracking;
   const left = source.depth * INDENT_WIDTH;
-  const dropTranslationX = isReleased ? target.depth * INDENT_WIDTH - left : null;
+  const indentChange = target.depth * INDENT_WIDTH - left;
 
   const positionStyle = useAnimatedStyle(() => {
-    if (dropTranslationX !== null) {
+    if (isReleased) {
       return {
         transform: [
-          { translateX: withTiming(dropTranslationX, DROP_TIMING) },
+          { translateX: withTiming(indentChange, DROP_TIMING) },
           { translateY: withTiming(targetTop.get() ?? startTop, DROP_TIMING) },
           { scale: withTiming(1, DROP_TIMING) },
         ],
@@ -49,14 +49,17 @@ export function DragPreview({ drag, tracking, children }: DragPreviewProps): Rea
     };
   });
 
-  return <Animated.View style={[styles.preview, { left }, positionStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View style={[styles.preview, { left, right: indentChange }, positionStyle]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 const useStyles = createThemedStyles(({ colours, shadows }) => ({
   preview: {
     position: 'absolute',
     top: 0,
-    right: 0,
     borderRadius: radii.lg,
     outlineWidth: layout.borderWidth,
     outlineColor: colours.border,

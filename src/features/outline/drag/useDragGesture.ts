@@ -1,7 +1,7 @@
 import { type PanGesture, usePanGesture } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { DropTarget } from '../../../domain/outline/dragGeometry';
+import { areTargetsEqual, type DropTarget } from '../../../domain/outline/dragGeometry';
 import type { DragTracking } from './useDragTracking';
 
 const LONG_PRESS_DURATION_MS = 350;
@@ -35,10 +35,7 @@ export function useDragGesture(
   useAnimatedReaction(
     () => target.get(),
     (current, previous) => {
-      if (!current || !previous) return;
-      if (current.index !== previous.index || current.depth !== previous.depth) {
-        scheduleOnRN(onTargetChange, current);
-      }
+      if (current && !areTargetsEqual(current, previous)) scheduleOnRN(onTargetChange, current);
     },
   );
 

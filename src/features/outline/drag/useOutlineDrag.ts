@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import type { PanGesture } from 'react-native-gesture-handler';
 import { type AnimatedRef, useAnimatedRef } from 'react-native-reanimated';
-import type { DropTarget } from '../../../domain/outline/dragGeometry';
+import { areTargetsEqual, type DropTarget } from '../../../domain/outline/dragGeometry';
 import { getDropDestination, isDropTooDeep } from '../../../domain/outline/dropDestination';
 import { motion } from '../../../ui/theme/motion';
 import { useTabBarClearance } from '../../../ui/theme/useTabBarClearance';
@@ -68,7 +68,7 @@ export function useOutlineDrag({
   }
 
   function handleTargetChange(target: DropTarget): void {
-    if (!dragRef.current) return;
+    if (!dragRef.current || areTargetsEqual(target, dragRef.current.target)) return;
     haptics.playEffect(isDropTooDeep(dragRef.current.item.row, target) ? 'warning' : 'selection');
     updateDrag({ ...dragRef.current, target });
   }
