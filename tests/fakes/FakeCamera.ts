@@ -8,6 +8,7 @@ export class FakeCamera implements Camera {
   /** The user's answer to the system prompt. */
   promptAnswer: PermissionState = 'granted';
   startCount = 0;
+  fault: 'startFails' | 'captureFails' | null = null;
 
   readonly Preview: Camera['Preview'] = createPreview(this);
 
@@ -22,12 +23,14 @@ export class FakeCamera implements Camera {
     return this.permission;
   }
 
-  startPreview({ onReady }: Pick<CameraPreviewProps, 'onReady' | 'onError'>) {
+  startPreview({ onReady, onError }: Pick<CameraPreviewProps, 'onReady' | 'onError'>) {
     this.startCount += 1;
-    onReady();
+    if (this.fault === 'startFails') onError(new Error('The camera is in use'));
+    else onReady();
   }
 
   async capturePhoto() {
+    if (this.fault === 'captureFails') throw new Error('The capture failed');
     return this.temporaryFiles.createFile();
   }
 }

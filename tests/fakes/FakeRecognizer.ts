@@ -3,12 +3,14 @@ import type { Recognizer } from '../../src/platform/Recognizer';
 
 export class FakeRecognizer implements Recognizer {
   lines: RecognizedLine[] = [];
+  fault: 'throws' | 'hangs' | null = null;
 
   setLineTexts(texts: string[]) {
     this.lines = texts.map((text) => ({ text }));
   }
 
   async recognizeLines() {
-    return this.lines;
+    if (this.fault === 'throws') throw new Error('Text recognition failed');
+    return this.fault === 'hangs' ? new Promise<never>(() => undefined) : this.lines;
   }
 }

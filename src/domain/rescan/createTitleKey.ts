@@ -19,6 +19,8 @@ const WORD_PATTERN = /(?:\d\.(?=\d)|[\p{L}\p{M}\p{N}])+/gu;
 
 export interface KeyWord {
   text: string;
+  /** The length before lookalike characters are replaced. */
+  writtenLength: number;
   hasDigit: boolean;
 }
 
@@ -34,6 +36,7 @@ export function createTitleKey(title: string): TitleKey {
   const normalizedTitle = normalizeForSearch(title).replace(DIGIT_SEPARATOR_PATTERN, '$1.');
   const words = (normalizedTitle.match(WORD_PATTERN) ?? []).map((word) => ({
     text: word.replace(LOOKALIKE_PATTERN, (characters) => LOOKALIKES[characters] ?? characters),
+    writtenLength: word.length,
     hasDigit: /\d/.test(word),
   }));
   return { words, text: words.map((word) => word.text).join('') };

@@ -25,7 +25,7 @@ export function getTitleDistance(first: TitleKey, second: TitleKey): number | nu
 
 function getWordDistance(first: KeyWord, second: KeyWord): number | null {
   if (first.text === second.text) return 0;
-  const length = Math.max(first.text.length, second.text.length);
+  const length = Math.max(first.writtenLength, second.writtenLength);
   if (length < MIN_LENGTH_FOR_ONE_EDIT || first.hasDigit || second.hasDigit) return null;
 
   const maxDistance = length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;

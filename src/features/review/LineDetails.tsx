@@ -4,8 +4,8 @@ import { getLineError, getLineOutcome } from '../../domain/review/lineOutcome';
 import type { ReviewLine } from '../../domain/review/Review';
 import type { ExclusionReason } from '../../domain/scan/Checklist';
 import { FieldError } from '../../ui/primitives/FieldError';
-import { Typography } from '../../ui/primitives/Typography';
 import { INPUT_PADDING } from './LineInput';
+import { LineNote } from './LineNote';
 import { MatchNote } from './MatchNote';
 import { ScheduleChip } from './ScheduleChip';
 
@@ -26,11 +26,7 @@ export function LineDetails({ line }: { line: ReviewLine }): ReactElement {
   return (
     <View style={styles.details}>
       {error !== null && <FieldError message={error} />}
-      {note !== null && (
-        <Typography variant="caption" tone="secondary">
-          {note}
-        </Typography>
-      )}
+      {note !== null && <LineNote>{note}</LineNote>}
       {line.match && <MatchNote line={line} match={line.match} />}
       {getLineOutcome(line) === 'create' && <ScheduleChip line={line} />}
     </View>

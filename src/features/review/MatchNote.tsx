@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { MatchCandidate } from '../../domain/rescan/MatchCandidate';
 import { setMatchIgnored } from '../../domain/review/lineEdits';
+import { isLineKept } from '../../domain/review/lineOutcome';
 import type { ReviewLine } from '../../domain/review/Review';
 import { Icon } from '../../ui/primitives/Icon';
 import { PressableBase } from '../../ui/primitives/PressableBase';
 import { Typography } from '../../ui/primitives/Typography';
-import { spacing } from '../../ui/theme/spacing';
 import { useAreas } from '../tasks';
+import { LineNote } from './LineNote';
 import { formatMatchNote } from './reviewLabels';
 import { useReviewActions } from './reviewStore';
 
@@ -16,28 +17,35 @@ interface MatchNoteProps {
   match: MatchCandidate;
 }
 
-/** Names the task that a line matches. A press switches between that task and a new one. */
+/** Names the task that a line matches. On a kept line, a press switches between that task and a new one. */
 export function MatchNote({ line, match }: MatchNoteProps): ReactElement | null {
   const { editLine } = useReviewActions();
   const area = useAreas().data?.find(({ id }) => id === match.areaId);
   if (!area) return null;
 
   const note = formatMatchNote(line, match, area.name);
-  const actionLabel = line.isMatchIgnored ? 'Use existing task' : 'Add as new';
+  const content = (
+    <>
+      <Icon name="link" size="xs" tone="secondary" /> {note}
+    </>
+  );
+  if (!isLineKept(line)) return <LineNote>{content}</LineNote>;
+
+  const actionLabel = line.isMatchIgnored ? 'Use that task instead' : 'Add as new instead';
   return (
     <PressableBase
-      label={`${note}. ${actionLabel}: ${line.title}`}
+      label={`${line.title}. ${note}. ${actionLabel}`}
       onPress={() => editLine(line.id, (current) => setMatchIgnored(current, !current.isMatchIgnored))}
-      style={styles.note}
+      style={styles.button}
     >
       <Typography variant="caption" tone="secondary">
-        <Icon name="link" size="xs" tone="secondary" /> {note}
+        {content}
       </Typography>
-      <Typography variant="caption" weight="semibold" tone="accent">
+      <Typography variant="caption" weight="medium" tone="accent">
         {actionLabel}
       </Typography>
     </PressableBase>
   );
 }
 
-const styles = StyleSheet.create({ note: { maxWidth: '100%', gap: spacing.xs / 2 } });
+const styles = StyleSheet.create({ button: { maxWidth: '100%' } });

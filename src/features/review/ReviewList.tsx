@@ -2,15 +2,15 @@ import { type ReactElement, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useShallow } from 'zustand/react/shallow';
-import { MAX_CHECKLIST_LINE_COUNT } from '../../domain/scan/Checklist';
 import { formatCount } from '../../domain/text/formatCount';
-import { Banner } from '../../ui/primitives/Banner';
 import { Card } from '../../ui/primitives/Card';
 import { ScreenScrollView } from '../../ui/primitives/ScreenScrollView';
 import { SectionLabel } from '../../ui/primitives/SectionLabel';
+import { Typography } from '../../ui/primitives/Typography';
 import { spacing } from '../../ui/theme/spacing';
 import { AddLineRow } from './AddLineRow';
 import { ImportTarget } from './ImportTarget';
+import { ReviewBanners } from './ReviewBanners';
 import { ReviewRow } from './ReviewRow';
 import { useReviewState } from './reviewStore';
 
@@ -19,19 +19,12 @@ const CURSOR_CLEARANCE = 204;
 
 export function ReviewList(): ReactElement {
   const lineIds = useReviewState(useShallow((state) => state.lines.map((line) => line.id)));
-  const omittedLineCount = useReviewState((state) => state.omittedLineCount);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   return (
     <ScreenScrollView ref={scrollViewRef} bottomOffset={CURSOR_CLEARANCE}>
       <ImportTarget />
-      {omittedLineCount > 0 && (
-        <Banner
-          tone="warning"
-          message={`${formatCount(omittedLineCount, 'line')} left out. One scan holds the first ${MAX_CHECKLIST_LINE_COUNT}.`}
-          style={styles.banner}
-        />
-      )}
+      <ReviewBanners />
       <SectionLabel
         label={formatCount(lineIds.length, 'line')}
         trailingLabel="Keep"
@@ -48,12 +41,15 @@ export function ReviewList(): ReactElement {
         ))}
         <AddLineRow />
       </Card>
+      <Typography variant="caption" tone="secondary" align="center" style={styles.hint}>
+        Tap a line to correct, merge, split or move it.
+      </Typography>
     </ScreenScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { marginTop: spacing.sm },
   sectionLabel: { paddingTop: spacing.md, paddingRight: spacing.xl },
+  hint: { marginTop: spacing.md },
   card: { padding: 0, overflow: 'hidden' },
 });

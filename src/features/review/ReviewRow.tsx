@@ -28,9 +28,11 @@ export function ReviewRow({ lineId, lineNumber, onActiveLayout }: ReviewRowProps
   const line = useReviewState((state) => state.lines.find(({ id }) => id === lineId));
   const isActive = useReviewState((state) => state.activeLineId === lineId);
   const { editLine } = useReviewActions();
-  const [cursorIndex, setCursorIndex] = useState(0);
+  const [reportedCursorIndex, setReportedCursorIndex] = useState<number | null>(null);
   if (!line) return null;
 
+  // An input reports no selection until the cursor leaves its initial position, the end of the text.
+  const cursorIndex = reportedCursorIndex ?? line.title.length;
   const name = line.title.trim() || `line ${lineNumber}`;
   const indent = line.depth * INDENT_WIDTH;
   return (
@@ -47,7 +49,7 @@ export function ReviewRow({ lineId, lineNumber, onActiveLayout }: ReviewRowProps
             label={`Line ${lineNumber}`}
             isActive={isActive}
             cursorIndex={cursorIndex}
-            onCursorChange={setCursorIndex}
+            onCursorChange={setReportedCursorIndex}
           />
           <LineDetails line={line} />
         </View>

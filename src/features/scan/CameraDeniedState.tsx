@@ -26,7 +26,7 @@ export function CameraDeniedState({
     <ScanMessage
       illustration={<CameraIllustration size={ILLUSTRATION_SIZE} />}
       title="Camera access is off"
-      message="Allow the camera to photograph a list, or use a photo you already have."
+      message="Allow it to photograph a list, or use a photo you already have."
     >
       <Button label="Choose from photos" icon="image" onPress={onPickPhoto} />
       {onRequestPermission && (

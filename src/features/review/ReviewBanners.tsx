@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { MAX_CHECKLIST_LINE_COUNT } from '../../domain/scan/Checklist';
+import { formatCount } from '../../domain/text/formatCount';
+import { Banner } from '../../ui/primitives/Banner';
+import { spacing } from '../../ui/theme/spacing';
+import { useReviewStore } from './reviewStore';
+
+/** Describes the page as it was scanned, so an edit never moves the list. */
+export function ReviewBanners(): ReactElement {
+  const { lines, omittedLineCount } = useReviewStore().getInitialState();
+  return (
+    <>
+      {lines.some((line) => line.match) && (
+        <Banner
+          icon="link"
+          message="Tasks you already have are not added again unless you choose to."
+          style={styles.banner}
+        />
+      )}
+      {omittedLineCount > 0 && (
+        <Banner
+          tone="warning"
+          message={`${formatCount(omittedLineCount, 'line')} left out. One scan holds the first ${MAX_CHECKLIST_LINE_COUNT}.`}
+          style={styles.banner}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { marginTop: spacing.sm } });
