@@ -6,6 +6,11 @@ import { createRangeSchema } from './valueSchemas';
 
 const FOREIGN_FILE_MESSAGE =
   'This is not an Inktrail export. Look for a file whose name starts with “inktrail” and ends in “.json”.';
+const ENCODING_MESSAGE =
+  'Some letters are unreadable, because the file was not saved as UTF-8. Use the original export.';
+
+/** A UTF-16 byte order mark and an opening brace, decoded as UTF-8. */
+const UTF_16_OBJECT_START = /^\uFFFD{2}\0?\{/;
 
 const AppSchema = v.object({ app: v.literal(FORMAT_HEADER.app) });
 const VersionSchema = v.object({ formatVersion: createRangeSchema(1) });
@@ -13,7 +18,7 @@ const VersionSchema = v.object({ formatVersion: createRangeSchema(1) });
 /** Returns the JSON value of `text`. Throws a `ValidationError` unless its header is one that this release reads. */
 export function parseExportText(text: string): unknown {
   // trim() also removes a byte order mark.
-  const value = parseJsonObject(text.trim());
+  const value = parseJson(text.trim());
   if (!v.is(AppSchema, value)) throw new ValidationError(FOREIGN_FILE_MESSAGE);
 
   const { formatVersion } = parseWithSchema(VersionSchema, value, () => 'The export');
@@ -23,23 +28,23 @@ export function parseExportText(text: string): unknown {
     );
   }
   // Decoding puts U+FFFD in place of bytes that are not UTF-8. An export holds it only as an escape.
-  if (text.includes('\uFFFD')) {
-    throw new ValidationError(
-      'Some letters are unreadable, because the file was not saved as UTF-8. Use the original export.',
-    );
-  }
+  if (text.includes('\uFFFD')) throw new ValidationError(ENCODING_MESSAGE);
   return value;
 }
 
-function parseJsonObject(json: string): unknown {
-  if (json === '') throw new ValidationError('The file is empty. Copy or download it again.');
-  if (!json.startsWith('{')) throw new ValidationError(FOREIGN_FILE_MESSAGE);
+function parseJson(json: string): unknown {
   try {
     return JSON.parse(json);
   } catch (error) {
-    const message = json.endsWith('}')
-      ? 'The file is damaged or cut off: it is not valid JSON. Use the original export.'
-      : 'The end of the file is missing or damaged. Copy or download it again.';
-    throw new ValidationError(message, { cause: error });
+    throw new ValidationError(describeInvalidJson(json), { cause: error });
   }
+}
+
+function describeInvalidJson(json: string): string {
+  if (json === '') return 'The file is empty. Copy or download it again.';
+  if (UTF_16_OBJECT_START.test(json)) return ENCODING_MESSAGE;
+  if (!json.startsWith('{') && !json.includes('"formatVersion"')) return FOREIGN_FILE_MESSAGE;
+  return json.endsWith('}')
+    ? 'The file is damaged or cut off: it is not valid JSON. Use the original export.'
+    : 'The end of the file is missing or damaged. Copy or download it again.';
 }

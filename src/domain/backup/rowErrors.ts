@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { normalizeSingleLine } from '../text/normalizeText';
 import { ValidationError } from '../ValidationError';
 
 const MAX_QUOTED_LENGTH = 40;
@@ -20,7 +19,7 @@ export type ListName = keyof typeof ROW_LABELS;
 /** Returns `text` on one line in quotation marks, shortened to fit a dialog. */
 export function quoteText(text: string): string {
   // A code point takes up to two UTF-16 units. Slicing first keeps a huge `text` cheap.
-  const characters = Array.from(normalizeSingleLine(text.slice(0, 2 * (MAX_QUOTED_LENGTH + 1))));
+  const characters = Array.from(text.slice(0, 2 * (MAX_QUOTED_LENGTH + 1)).replace(/\p{Cc}/gu, ' '));
   const ellipsis = characters.length > MAX_QUOTED_LENGTH ? '…' : '';
   return `“${characters.slice(0, MAX_QUOTED_LENGTH).join('')}${ellipsis}”`;
 }

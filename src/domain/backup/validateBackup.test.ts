@@ -33,6 +33,7 @@ it.each([
   ['has an invalid “dueTime”: “24:00”', 'dueTime', '24:00'],
   ['has an invalid “createdAt”: “yesterday”', 'createdAt', 'yesterday'],
   ['has an invalid “priority”: “urgent”', 'priority', 'urgent'],
+  ['has an invalid “source”: “scan ”', 'source', 'scan '],
   ['has an invalid “notes”', 'notes', ['a list']],
   ['has an invalid “repeatRule.interval”: 0', 'repeatRule', { unit: 'day', interval: 0, weekdays: [] }],
   ['has no “status”', 'status', undefined],

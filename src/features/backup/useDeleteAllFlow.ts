@@ -15,11 +15,12 @@ export function useDeleteAllFlow(): (context: ServiceContext) => Promise<void> {
   async function confirmDeletion(context: ServiceContext): Promise<boolean> {
     const shouldExport = await showDialog({
       title: 'Export a copy first?',
-      message: 'Inktrail keeps no copy of your data. Once it is deleted, only an export can bring it back.',
+      message: 'Once your data is deleted, only an export can bring it back.',
       actions: [
         { label: 'Export first', value: true, variant: 'primary' },
-        { label: 'Continue without one', value: false },
-        { label: 'Cancel', value: null, variant: 'text' },
+        { label: 'Keep my data', value: null },
+        // Last, so that a double tap reaches Cancel in the next dialog, not its delete button.
+        { label: 'Delete without exporting', value: false, variant: 'text' },
       ],
     });
     if (shouldExport === null) return false;

@@ -11,6 +11,12 @@ it.each([
   ['a truncated file', FIXTURE_EXPORT_TEXT.slice(0, 100), 'The end of the file is missing'],
   ['a syntax error', FIXTURE_EXPORT_TEXT.replace('"areas":', '"areas"'), 'not valid JSON'],
   ['a newer format with unknown fields', '{"app":"inktrail","formatVersion":2,"items":[]}', 'newer version'],
+  ['text before the export', `// My planner\n${FIXTURE_EXPORT_TEXT}`, 'not valid JSON'],
+  [
+    'a file saved as UTF-16',
+    Buffer.from(`\uFEFF${FIXTURE_EXPORT_TEXT}`, 'utf16le').toString(),
+    'not saved as UTF-8',
+  ],
   ['a missing version', '{"app":"inktrail"}', 'The export has no “formatVersion”'],
   [
     'a file saved as Latin-1',
