@@ -1,4 +1,4 @@
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { daysInWeek, minutesInDay, minutesInHour } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import type { TaskFields } from '../../domain/tasks/Task';
 import { formatReminderOffset } from '../../domain/tasks/taskLabels';
@@ -6,7 +6,7 @@ import { OptionSheet } from '../../ui/overlays/OptionSheet';
 import type { PickerProps } from './PickerProps';
 import { useReminderTimeFormatter } from './useReminderTimeFormatter';
 
-const PRESET_OFFSETS_MIN = [0, 5, 10, 15, 30, minutesInHour, minutesInDay];
+const PRESET_OFFSETS_MIN = [0, 5, 10, 15, 30, minutesInHour, minutesInDay, daysInWeek * minutesInDay];
 
 interface ReminderPickerProps extends PickerProps<number | null> {
   /** When it has a date, each option states when its reminder would arrive. */

@@ -6,11 +6,12 @@ import { BareTextInput } from '../../ui/primitives/BareTextInput';
 import { Typography } from '../../ui/primitives/Typography';
 import { layout } from '../../ui/theme/layout';
 import { spacing } from '../../ui/theme/spacing';
-import { fontFamilies } from '../../ui/theme/textVariants';
+import { fontFamilies, textVariants } from '../../ui/theme/textVariants';
 import { useTheme } from '../../ui/theme/useTheme';
 import type { DraftStore } from './useQuickAddDraft';
 
-const MAX_INPUT_HEIGHT = 150;
+const MAX_VISIBLE_LINE_COUNT = 5;
+const MAX_INPUT_HEIGHT = MAX_VISIBLE_LINE_COUNT * textVariants.heading.lineHeight;
 
 export type TextInputHandle = ComponentRef<typeof TextInput>;
 

@@ -30,6 +30,11 @@ export function QuickAddPickers({ draft, openPicker, onClose }: QuickAddPickersP
     store.setState((current) => chooseValue(current, matches, field, value));
   }
 
+  function setArea(areaId: string): void {
+    store.setState({ parentId: areaId === task.areaId ? task.parentId : null });
+    setChoice('area', areaId);
+  }
+
   function setParent(parent: Task | null): void {
     store.setState({ parentId: parent?.id ?? null });
     if (parent) setChoice('area', parent.areaId);
@@ -67,7 +72,7 @@ export function QuickAddPickers({ draft, openPicker, onClose }: QuickAddPickersP
         />
       );
     case 'area':
-      return <AreaPicker {...sheetProps} value={task.areaId} onChange={(id) => setChoice('area', id)} />;
+      return <AreaPicker {...sheetProps} value={task.areaId} onChange={setArea} />;
     case 'parent':
       return <ParentPicker {...sheetProps} value={task.parentId} areaId={task.areaId} onChange={setParent} />;
   }

@@ -125,6 +125,19 @@ it('adds a subtask in the area of the chosen parent', async () => {
   expect((await listStoredTasks(context))[1]).toMatchObject({ parentId: parent.id, areaId: FITNESS_AREA_ID });
 });
 
+it('keeps the parent off the next task after another area was chosen', async () => {
+  await addTestTask(context, { title: 'Marathon', areaId: FITNESS_AREA_ID });
+  await openQuickAdd('Buy shoes');
+  await pressButton('Parent');
+  await pressControl('radio', /^Marathon/);
+
+  await pressButton('Area, Fitness');
+  await pressControl('radio', 'Personal');
+  await pressButton('Add task');
+
+  expect(screen.getByRole('button', { name: 'Parent' })).toBeOnTheScreen();
+});
+
 it('sets any minute on a 12-hour clock', async () => {
   context.device.calendarPreferences.uses24HourClock = false;
   await openQuickAdd('Catch the train');

@@ -33,7 +33,7 @@ export function QuickAddSheet({ title, onClose, ...draftOptions }: QuickAddSheet
   const { areaColours } = useTheme();
   const { showConfirmation } = useDialog();
   const draft = useQuickAddDraft(draftOptions);
-  const { submitDraft, titleError, lastAdded } = useQuickAddSubmission(draft);
+  const { submitDraft, titleError, addedTask } = useQuickAddSubmission(draft);
   const [openPicker, setOpenPicker] = useState<PickerName | null>(null);
   const inputRef = useRef<TextInputHandle>(null);
   const { store, task, matches, area, hasText } = draft;
@@ -86,7 +86,7 @@ export function QuickAddSheet({ title, onClose, ...draftOptions }: QuickAddSheet
         confirmClose={hasText ? confirmDiscard : undefined}
       >
         <View style={styles.form}>
-          {lastAdded && <AddedConfirmation key={lastAdded.task.id} {...lastAdded} />}
+          {addedTask && <AddedConfirmation key={addedTask.id} task={addedTask} />}
           <QuickAddInput ref={inputRef} store={store} matches={matches} onSubmit={submitTask} />
           {titleError !== null && <FieldError message={titleError} />}
           <QuickAddChips draft={draft} onOpen={setOpenPicker} onRemove={removeValue} />

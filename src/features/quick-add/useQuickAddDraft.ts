@@ -4,9 +4,9 @@ import type { Area } from '../../domain/areas/Area';
 import { createDraft } from '../../domain/quick-add/draftChanges';
 import type { QuickAddDefaults, QuickAddDraft } from '../../domain/quick-add/QuickAddDraft';
 import { resolveDraft, type DraftTask, type ResolvedDraft } from '../../domain/quick-add/resolveDraft';
-import { getTaskDetail } from '../../services/tasks/getTaskDetail';
 import { useDefaultReminderOffset } from '../pickers';
-import { useDraftRegistration, useServiceContext, useServiceQuery, useSession } from '../session';
+import { useDraftRegistration, useServiceContext, useSession } from '../session';
+import { useParentTask } from './useParentTask';
 
 export type DraftStore = StoreApi<QuickAddDraft>;
 
@@ -33,11 +33,7 @@ export function useQuickAddDraft({ defaults, areas, fallbackArea }: DraftOptions
   const defaultReminderOffsetMin = useDefaultReminderOffset();
   const [store] = useState(() => createStore(() => createDraft(defaults)));
   const draft = useStore(store);
-  const { parentId } = draft;
-  const { data: parentDetail } = useServiceQuery(['taskDetail', parentId], async (context) =>
-    parentId === null ? null : getTaskDetail(context, parentId),
-  );
-  const parent = parentDetail?.task.id === parentId ? parentDetail.task : null;
+  const parent = useParentTask(draft.parentId);
   const hasText = draft.text.trim() !== '';
   useDraftRegistration(hasText);
 

@@ -8,24 +8,18 @@ import type { DraftState } from './useQuickAddDraft';
 
 const DOUBLE_TAP_INTERVAL_MS = 600;
 
-export interface AddedTask {
-  task: Task;
-  /** The parent's title, or else the area's name. */
-  destination: string;
-}
-
 interface QuickAddSubmission {
   submitDraft: () => void;
   titleError: string | null;
-  lastAdded: AddedTask | null;
+  addedTask: Task | null;
 }
 
 export function useQuickAddSubmission(draft: DraftState): QuickAddSubmission {
-  const { store, task, area, parentTitle, hasText, getCurrentTask } = draft;
+  const { store, task, hasText, getCurrentTask } = draft;
   const { clock, haptics } = useServiceContext();
   const { runAction } = useServiceAction();
   const [wasRejected, setWasRejected] = useState(false);
-  const [lastAdded, setLastAdded] = useState<AddedTask | null>(null);
+  const [addedTask, setAddedTask] = useState<Task | null>(null);
   const lastSubmitMsRef = useRef(0);
 
   function submitDraft(): void {
@@ -43,18 +37,14 @@ export function useQuickAddSubmission(draft: DraftState): QuickAddSubmission {
     const submittedDraft = store.getState();
     store.setState(createNextDraft);
     lastSubmitMsRef.current = nowMs;
-    runAction(
-      async (context) =>
-        setLastAdded({ task: await addTask(context, input), destination: parentTitle ?? area.name }),
-      {
-        allowsOverlap: true,
-        onFailure: () => {
-          setLastAdded(null);
-          store.setState((nextDraft) => restoreDraft(submittedDraft, nextDraft));
-        },
+    runAction(async (context) => setAddedTask(await addTask(context, input)), {
+      allowsOverlap: true,
+      onFailure: () => {
+        setAddedTask(null);
+        store.setState((nextDraft) => restoreDraft(submittedDraft, nextDraft));
       },
-    );
+    });
   }
 
-  return { submitDraft, titleError: hasText || wasRejected ? getTitleError(task.title) : null, lastAdded };
+  return { submitDraft, titleError: hasText || wasRejected ? getTitleError(task.title) : null, addedTask };
 }

@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
   input: { minHeight: layout.minTouchTarget, textAlignVertical: 'top' },
   title: { paddingVertical: (layout.minTouchTarget - textVariants.title.lineHeight) / 2 },
   closedTitle: { textDecorationLine: 'line-through' },
-  notes: { maxHeight: MAX_NOTES_HEIGHT },
+  notes: { maxHeight: MAX_NOTES_HEIGHT, paddingBottom: spacing.xs },
   counter: { paddingTop: spacing.sm },
 });
