@@ -17,7 +17,7 @@ defineScreenState('active without exact alarms', async (page) => {
 });
 
 defineScreenState('in grace', async (page) => {
-  await openSettings(page, { billing: 'active' });
+  await openSettings(page, { billing: 'active', notificationPermission: 'denied' });
   await changeSettings(page, { billing: 'failing', now: '2027-06-12T09:00' });
   await expect(page.getByText(/Pro stays on until 14 Jun/)).toBeVisible();
 });

@@ -36,6 +36,10 @@ const SECTIONS: readonly LegalSection[] = [
 
 export function PrivacyScreen(): ReactElement {
   return (
-    <LegalPage title="Privacy" summary="No account, no ads. Your plans are your own." sections={SECTIONS} />
+    <LegalPage
+      title="Privacy"
+      summary={'No account, no ads.\nYour plans are your own.'}
+      sections={SECTIONS}
+    />
   );
 }

@@ -37,6 +37,10 @@ const SECTIONS: readonly LegalSection[] = [
 
 export function TermsScreen(): ReactElement {
   return (
-    <LegalPage title="Terms" summary="Inktrail is free to use. Pro is always optional." sections={SECTIONS} />
+    <LegalPage
+      title="Terms"
+      summary={'Inktrail is free to use.\nPro is always optional.'}
+      sections={SECTIONS}
+    />
   );
 }

@@ -12,6 +12,11 @@ import { useTheme } from '../../ui/theme/useTheme';
 const REGULAR_SIZES = { height: 164, avatarSize: 124 };
 const COMPACT_SIZES = { height: 100, avatarSize: 76 };
 
+const SCENES_BY_SCHEME = {
+  light: { timeOfDay: 'morning', buttonVariant: 'overLightScene' },
+  dark: { timeOfDay: 'evening', buttonVariant: 'overDarkScene' },
+} as const;
+
 const PREMIUM_COSMETICS: EquippedCosmetics = { hat: 'hat-crown' };
 
 interface PaywallHeaderProps {
@@ -20,14 +25,15 @@ interface PaywallHeaderProps {
 }
 
 export function PaywallHeader({ isCompact, onClose }: PaywallHeaderProps): ReactElement {
-  const { colours } = useTheme();
+  const { scheme, colours } = useTheme();
+  const { timeOfDay, buttonVariant } = SCENES_BY_SCHEME[scheme];
   const { top } = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
   const { height, avatarSize } = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
   return (
     <View>
       <Landscape
-        timeOfDay="evening"
+        timeOfDay={timeOfDay}
         width={width}
         height={top + height}
         backgroundColour={colours.background}
@@ -38,7 +44,7 @@ export function PaywallHeader({ isCompact, onClose }: PaywallHeaderProps): React
       <IconButton
         icon="x"
         label="Close"
-        variant="overDarkScene"
+        variant={buttonVariant}
         onPress={onClose}
         style={[styles.closeButton, { top: top + spacing.sm }]}
       />

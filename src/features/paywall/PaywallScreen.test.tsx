@@ -88,6 +88,15 @@ describe('plans', () => {
     expect(screen.getAllByRole('button')).toEqual([getButton('Close'), getButton('Restore')]);
   });
 
+  it('keeps the loaded plans when the store fails on foreground', async () => {
+    const context = await openPaywall();
+
+    context.storeAccount.setState({ billing: 'failing' });
+    await emitLifecycleEvent(context, 'foreground');
+
+    expect(screen.getByText('£19.99 / year')).toBeOnTheScreen();
+  });
+
   it('reports a failure when the request times out', async () => {
     const context = await createTestContext();
     jest.spyOn(context.billing, 'getPlans').mockReturnValue(new Promise(() => undefined));

@@ -23,7 +23,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const isFooterFixed = !useIsTextLarge();
   const footer = <PaywallFooter paywall={paywall} />;
   return (
-    <Screen edges={[]} statusBarStyle="light">
+    <Screen edges={[]}>
       <PaywallHeader isCompact={isCompact} onClose={() => navigation.goBack()} />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrollContent}>
         <View style={styles.body}>

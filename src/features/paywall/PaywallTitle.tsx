@@ -12,7 +12,7 @@ const REASON_MESSAGES: Record<PaywallReason, string> = {
   quota: `You’ve used this month’s ${FREE_IMPORTS_PER_MONTH} free imports.`,
   history: 'Your Momentum history comes with Pro.',
   board: 'This adventure board comes with Pro.',
-  cosmetic: 'Pro lets you get this item with your coins.',
+  cosmetic: 'Pro opens up premium items, priced in coins.',
   settings: 'More to scan, explore and look back on.',
 };
 

@@ -17,7 +17,8 @@ export interface PaywallState extends StoreRequests {
 }
 
 export function usePaywall(): PaywallState {
-  const { data: plans } = useServiceQuery(['plans'], listPlans);
+  const plansQuery = useServiceQuery(['plans'], listPlans);
+  const plans = plansQuery.isLoadingError ? [] : plansQuery.data;
   const [selectedPlanId, setSelectedPlanId] = useState<string | null>(null);
   const [outcome, setOutcome] = useState<StoreOutcome | null>(null);
   const requests = useStoreRequests(setOutcome);

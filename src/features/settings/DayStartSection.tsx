@@ -7,6 +7,7 @@ import { ListGroup } from '../../ui/primitives/ListGroup';
 import { ListRow } from '../../ui/primitives/ListRow';
 import { SectionLabel } from '../../ui/primitives/SectionLabel';
 import { useSession } from '../session';
+import { SectionNote } from './SectionNote';
 import { useSettings } from './useSettings';
 
 const DAY_START_HOURS = Array.from({ length: MAX_DAY_START_HOUR + 1 }, (_, hour) => hour);
@@ -28,10 +29,10 @@ export function DayStartSection(): ReactElement {
           icon="sunrise"
           label="Day starts at"
           value={formatHour(settings.dayStartHour)}
-          subtitle="When Today moves to a new day."
           onPress={() => setIsPickerOpen(true)}
         />
       </ListGroup>
+      <SectionNote text="Today moves on to a new day at this hour." />
       <OptionSheet
         title="Day starts at"
         isOpen={isPickerOpen}

@@ -8,6 +8,7 @@ import { SectionLabel } from '../../ui/primitives/SectionLabel';
 import { spacing } from '../../ui/theme/spacing';
 import { ReminderNotice, ReminderPicker, TimePicker } from '../pickers';
 import { useSession } from '../session';
+import { SectionNote } from './SectionNote';
 import { useSettings } from './useSettings';
 
 export function RemindersSection(): ReactElement {
@@ -30,17 +31,16 @@ export function RemindersSection(): ReactElement {
           icon="bell"
           label="Default reminder"
           value={defaultReminderOffsetMin === null ? 'None' : formatReminderOffset(defaultReminderOffsetMin)}
-          subtitle="Added when you give a task a time."
           onPress={() => setOpenPicker('offset')}
         />
         <ListRow
           icon="clock"
           label="Reminder time"
           value={formatClockTime(untimedReminderTime, uses24HourClock)}
-          subtitle="For tasks with a date but no time."
           onPress={() => setOpenPicker('time')}
         />
       </ListGroup>
+      <SectionNote text="A task gets the default reminder when you give it a time. Tasks without a time use the reminder time." />
       <ReminderPicker
         title="Default reminder"
         isOpen={openPicker === 'offset'}

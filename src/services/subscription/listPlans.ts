@@ -4,13 +4,13 @@ import type { ServiceContext } from '../ServiceContext';
 
 const PLANS_TIMEOUT_MS = 20_000;
 
-/** Returns the store's plans, those with an intro offer first, or none when the store does not answer. */
+/** Returns the store's plans, those with an intro offer first. Rejects when the store does not answer. */
 export async function listPlans({ billing, logError }: ServiceContext): Promise<Plan[]> {
   try {
     const plans = await rejectAfterTimeout(billing.getPlans(), PLANS_TIMEOUT_MS);
     return [...plans.filter((plan) => plan.introOffer), ...plans.filter((plan) => !plan.introOffer)];
   } catch (error) {
     logError(error);
-    return [];
+    throw error;
   }
 }
