@@ -12,7 +12,7 @@ import { MAX_HEADER_FONT_SCALE } from '../../ui/theme/textVariants';
 
 const BADGE_SIZE = 34;
 /** At the default text size. A narrower meter leaves the level to its badge and shows only the XP total. */
-const MIN_FULL_LABELS_WIDTH = 200;
+const MIN_FULL_LABELS_WIDTH = 210;
 const TEXT_PROPS = { maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE, numberOfLines: 1 };
 
 export function LevelMeter({ xp }: { xp: number }): ReactElement {
