@@ -1,9 +1,16 @@
+import { addMonths } from 'date-fns/addMonths';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
-import type { IsoDate } from '../../domain/dates/isoDate';
+import {
+  getMonthKey,
+  parseIsoDate,
+  toIsoDate,
+  type IsoDate,
+  type MonthKey,
+} from '../../domain/dates/isoDate';
 import { useSession } from '../session';
-import { MonthCalendarHeader, type MonthCalendarHeaderProps } from './MonthCalendarHeader';
+import { CalendarHeader } from './CalendarHeader';
 
 // The library reads its theme once, so it holds no value that follows the colour scheme.
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
@@ -13,20 +20,42 @@ type DayRenderer = (date: IsoDate) => ReactNode;
 // `dayComponent` is a component type: an inline function would remount every cell on each render.
 const DayRendererContext = createContext<DayRenderer>(() => null);
 
-interface MonthCalendarProps extends MonthCalendarHeaderProps {
+interface MonthCalendarProps {
+  monthKey: MonthKey;
+  onMonthChange: (monthKey: MonthKey) => void;
+  minMonthKey?: MonthKey;
+  maxMonthKey?: MonthKey;
   /** Returns a whole day cell, such as a `CalendarDay`. */
   renderDay: DayRenderer;
 }
 
 /** A month grid that starts on the phone's first weekday. */
-export function MonthCalendar({ renderDay, ...headerProps }: MonthCalendarProps): ReactElement {
+export function MonthCalendar({
+  monthKey,
+  onMonthChange,
+  minMonthKey,
+  maxMonthKey,
+  renderDay,
+}: MonthCalendarProps): ReactElement {
   const firstWeekday = useSession((state) => state.calendarPreferences.firstWeekday);
+  const firstDate = `${monthKey}-01`;
+
+  function changeMonth(monthCount: number): void {
+    onMonthChange(getMonthKey(toIsoDate(addMonths(parseIsoDate(firstDate), monthCount))));
+  }
+
   return (
     <View>
-      <MonthCalendarHeader {...headerProps} />
+      <CalendarHeader
+        date={firstDate}
+        unit="month"
+        hasPrevious={minMonthKey === undefined || monthKey > minMonthKey}
+        hasNext={maxMonthKey === undefined || monthKey < maxMonthKey}
+        onStep={changeMonth}
+      />
       <DayRendererContext value={renderDay}>
         <Calendar
-          initialDate={`${headerProps.monthKey}-01`}
+          initialDate={firstDate}
           firstDay={firstWeekday}
           hideExtraDays
           customHeader={EmptyHeader}

@@ -10,3 +10,4 @@ export { RepeatPicker } from './RepeatPicker';
 export { TimePicker } from './TimePicker';
 export { useDefaultReminderOffset } from './useDefaultReminderOffset';
 export { useReminderTimeFormatter } from './useReminderTimeFormatter';
+export { WeekCalendar } from './WeekCalendar';

@@ -5,6 +5,8 @@ import { Button } from '../../ui/primitives/Button';
 import { EmptyState } from '../../ui/primitives/EmptyState';
 import { Screen } from '../../ui/primitives/Screen';
 import { ScreenHeader } from '../../ui/primitives/ScreenHeader';
+import { layout } from '../../ui/theme/layout';
+import { useTabBarClearance } from '../../ui/theme/useTabBarClearance';
 import { QueryFallback, useServiceQuery } from '../session';
 import { useAreas } from '../tasks';
 import { TaskForm } from './TaskForm';
@@ -17,6 +19,7 @@ export function TaskDetailScreen({ navigation, route }: RootScreenProps<'TaskDet
   );
   const areasQuery = useAreas();
   const area = areasQuery.data?.find(({ id }) => id === detail?.task.areaId);
+  const toastClearance = useTabBarClearance() + layout.controlHeight;
   const [isDeleted, setIsDeleted] = useState(false);
 
   // The form unmounts first, so leaving does not ask about the unsaved text of a deleted task.
@@ -32,6 +35,7 @@ export function TaskDetailScreen({ navigation, route }: RootScreenProps<'TaskDet
           title="This task no longer exists"
           message="It was deleted, or replaced by a restored backup."
           actions={<Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />}
+          style={{ paddingBottom: toastClearance }}
         />
       );
     }

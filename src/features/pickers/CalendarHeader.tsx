@@ -1,8 +1,7 @@
-import { addMonths } from 'date-fns/addMonths';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatIsoDate } from '../../domain/dates/dateLabels';
-import { getMonthKey, parseIsoDate, toIsoDate, type MonthKey } from '../../domain/dates/isoDate';
+import type { IsoDate } from '../../domain/dates/isoDate';
 import { WEEKDAY_LABELS } from '../../domain/tasks/taskLabels';
 import { IconButton } from '../../ui/primitives/IconButton';
 import { Typography } from '../../ui/primitives/Typography';
@@ -10,26 +9,23 @@ import { spacing } from '../../ui/theme/spacing';
 import { MAX_HEADER_FONT_SCALE } from '../../ui/theme/textVariants';
 import { useOrderedWeekdays } from './useOrderedWeekdays';
 
-export interface MonthCalendarHeaderProps {
-  monthKey: MonthKey;
-  onMonthChange: (monthKey: MonthKey) => void;
-  minMonthKey?: MonthKey;
-  maxMonthKey?: MonthKey;
+interface CalendarHeaderProps {
+  /** A date in the month that the title names. */
+  date: IsoDate;
+  unit: 'week' | 'month';
+  hasPrevious: boolean;
+  hasNext: boolean;
+  onStep: (unitCount: -1 | 1) => void;
 }
 
-export function MonthCalendarHeader({
-  monthKey,
-  onMonthChange,
-  minMonthKey,
-  maxMonthKey,
-}: MonthCalendarHeaderProps): ReactElement {
+export function CalendarHeader({
+  date,
+  unit,
+  hasPrevious,
+  hasNext,
+  onStep,
+}: CalendarHeaderProps): ReactElement {
   const weekdays = useOrderedWeekdays();
-  const firstDate = `${monthKey}-01`;
-
-  function changeMonth(monthCount: number): void {
-    onMonthChange(getMonthKey(toIsoDate(addMonths(parseIsoDate(firstDate), monthCount))));
-  }
-
   return (
     <View>
       <View style={styles.titleRow}>
@@ -39,21 +35,21 @@ export function MonthCalendarHeader({
           maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={styles.title}
         >
-          {formatIsoDate(firstDate, 'MMMM yyyy')}
+          {formatIsoDate(date, 'MMMM yyyy')}
         </Typography>
         <IconButton
           icon="chevron-left"
-          label="Previous month"
+          label={`Previous ${unit}`}
           variant="plain"
-          isDisabled={minMonthKey !== undefined && monthKey <= minMonthKey}
-          onPress={() => changeMonth(-1)}
+          isDisabled={!hasPrevious}
+          onPress={() => onStep(-1)}
         />
         <IconButton
           icon="chevron-right"
-          label="Next month"
+          label={`Next ${unit}`}
           variant="plain"
-          isDisabled={maxMonthKey !== undefined && monthKey >= maxMonthKey}
-          onPress={() => changeMonth(1)}
+          isDisabled={!hasNext}
+          onPress={() => onStep(1)}
         />
       </View>
       <View aria-hidden style={styles.weekdayRow}>
