@@ -1,3 +1,5 @@
+const LONG_PRESS_DURATION_MS = 500;
+
 function findScrollView(event: Event): Element | undefined {
   return event
     .composedPath()
@@ -34,8 +36,10 @@ export function emulateScrollLock(): void {
       if (wasLockedAtRelease && event.detail > 0) event.stopPropagation();
     }
 
+    // Emulated touch ends even a long-press with a tap, which would dismiss the menu that it opened.
     function cancelTap(event: Event): void {
-      if (wasLockedAtRelease) event.preventDefault();
+      const isLongPress = event.timeStamp - pointerDown.timeStamp >= LONG_PRESS_DURATION_MS;
+      if (wasLockedAtRelease || isLongPress) event.preventDefault();
     }
 
     // Touch events keep their target even after a virtualized list has removed it from the document.

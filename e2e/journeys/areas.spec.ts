@@ -1,10 +1,10 @@
-import { getAreaCard, openAreas, openWorkOutline } from '../support/areas';
+import { enterAreaName, getAreaCard, openAreas, openWorkOutline } from '../support/areas';
 import { expect, test } from '../support/test';
 
 test('a new area is still there after a restart', async ({ page }) => {
   await openAreas(page);
   await page.getByRole('button', { name: 'New area' }).tap();
-  await page.getByRole('textbox', { name: 'Name' }).pressSequentially('Garden');
+  await enterAreaName(page, 'Garden');
   await page.getByRole('button', { name: 'Add area' }).tap();
   await expect(getAreaCard(page, 'Garden')).toBeVisible();
 

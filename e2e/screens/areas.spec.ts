@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { changeSettings, openApp } from '../support/app';
-import { getAreaCard, LONGEST_AREA_NAME, openAreas } from '../support/areas';
+import { enterAreaName, getAreaCard, LONGEST_AREA_NAME, openAreas } from '../support/areas';
 import { defineScreenState } from '../support/defineScreenState';
 import { longPressElement } from '../support/gestures';
 import { finishOnboarding } from '../support/onboarding';
@@ -27,7 +27,7 @@ async function openManagementSheet(page: Page, name: string) {
 
 async function submitNewArea(page: Page, name: string) {
   await page.getByRole('button', { name: 'New area' }).tap();
-  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await enterAreaName(page, name);
   await page.getByRole('button', { name: 'Add area' }).tap();
 }
 
@@ -65,7 +65,7 @@ defineScreenState('edit area', async (page) => {
 defineScreenState('discard dialog', async (page) => {
   await openAreas(page);
   await page.getByRole('button', { name: 'New area' }).tap();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Garden');
+  await enterAreaName(page, 'Garden');
   await page.getByRole('button', { name: 'Close', exact: true }).tap();
   await expect(page.getByText('Discard this area?')).toBeVisible();
 });

@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 import { changeSettings, openApp } from '../support/app';
-import { getAreaCard, getOutlineRow, LONGEST_AREA_NAME, openAreas, openWorkOutline } from '../support/areas';
+import {
+  enterAreaName,
+  getAreaCard,
+  getOutlineRow,
+  LONGEST_AREA_NAME,
+  openAreas,
+  openWorkOutline,
+} from '../support/areas';
 import { defineScreenState } from '../support/defineScreenState';
 import { longPressElement, startTouch } from '../support/gestures';
 import { finishOnboarding } from '../support/onboarding';
@@ -54,7 +61,7 @@ defineScreenState('empty with the longest name', async (page) => {
   await getAreaCard(page, 'Work').tap();
   await page.getByRole('button', { name: 'Area options' }).tap();
   await page.getByRole('button', { name: /^Edit area/ }).tap();
-  await page.getByRole('textbox', { name: 'Name' }).fill(LONGEST_AREA_NAME);
+  await enterAreaName(page, LONGEST_AREA_NAME);
   await page.getByRole('button', { name: 'Save' }).tap();
   await expect(page.getByRole('heading', { name: LONGEST_AREA_NAME })).toBeVisible();
 });

@@ -14,6 +14,14 @@ export async function openAreas(page: Page, settings: AppSettings = {}) {
   await expect(getAreaCard(page, 'Work')).toBeVisible();
 }
 
+/** Waits for the sheet to open, because filling an offscreen input would scroll its container. */
+export async function enterAreaName(page: Page, name: string) {
+  const nameInput = page.getByRole('textbox', { name: 'Name' });
+  await expect(nameInput).toBeInViewport();
+  await nameInput.tap();
+  await nameInput.fill(name);
+}
+
 export function getOutlineList(page: Page) {
   return page.getByTestId('outline-list');
 }

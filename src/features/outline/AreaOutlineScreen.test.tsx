@@ -22,6 +22,7 @@ import {
 } from '../../../tests/helpers/tasks';
 import { createInsertChange } from '../../domain/RowChange';
 import { createTask } from '../../domain/tasks/createTask';
+import { markTaskDone } from '../../services/tasks/closeTasks';
 import { runWrite } from '../../services/write/runWrite';
 import * as taskMetadata from '../tasks/getMetadataItems';
 
@@ -174,7 +175,10 @@ describe('a long outline', () => {
 
   it('loads the next page of completed tasks at the end of the list', async () => {
     const context = await createTestContext();
-    await addCompletedTasks(context, 31);
+    const oldestTask = await addTestTask(context, { title: 'Oldest task' });
+    await markTaskDone(context, oldestTask.id);
+    context.clock.advanceMinutes(1);
+    await addCompletedTasks(context, 30);
     await renderWorkOutline(context);
     await pressButton('Completed, 31 tasks');
 
@@ -183,6 +187,6 @@ describe('a long outline', () => {
     });
     await waitForIdle();
 
-    expect(screen.getByText('Completed task 1')).toBeOnTheScreen();
+    expect(screen.getByText('Oldest task')).toBeOnTheScreen();
   });
 });

@@ -7,6 +7,7 @@ import { Icon } from '../../ui/primitives/Icon';
 import { PressableBase } from '../../ui/primitives/PressableBase';
 import { Typography } from '../../ui/primitives/Typography';
 import { spacing } from '../../ui/theme/spacing';
+import { useIsTextLarge } from '../../ui/theme/useIsTextLarge';
 import { useTheme } from '../../ui/theme/useTheme';
 
 interface ExpansionToggleProps {
@@ -18,13 +19,14 @@ interface ExpansionToggleProps {
 /** A parent's weighted percent and its collapse arrow. */
 export function ExpansionToggle({ row, areaColour, onPress }: ExpansionToggleProps): ReactElement {
   const { areaColours } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const percent = toPercent(row.progress);
   return (
     <PressableBase
       label={`Subtasks of ${row.task.title}, ${percent}% done`}
       aria-expanded={row.isExpanded}
       onPress={onPress}
-      style={styles.toggle}
+      style={[styles.toggle, isTextLarge && styles.stacked]}
     >
       <Typography variant="label" weight="semibold" colour={areaColours[areaColour].foreground}>
         {percent}%
@@ -42,4 +44,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingRight: spacing.gutter,
   },
+  stacked: { flexDirection: 'column', justifyContent: 'center', gap: 0 },
 });
