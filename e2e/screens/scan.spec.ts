@@ -65,6 +65,16 @@ defineScreenState('recognition failed', async (page) => {
   await expect(page.getByText('That page could not be read')).toBeVisible();
 });
 
+defineScreenState('recognition timed out', async (page) => {
+  await page.clock.install();
+  await openScan(page, { recognizer: 'hangs' });
+  await tapButton(page, 'Take photo');
+  await expect(async () => {
+    await page.clock.fastForward('00:30');
+    await expect(page.getByText('Reading took too long')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+});
+
 defineScreenState('corrupt file', async (page) => {
   await openScan(page);
   await tapButton(page, 'Choose from photos');

@@ -57,6 +57,13 @@ it('rotates the photo until it finds text', async () => {
   expect(context.imageProcessor.requestedRotations).toEqual([0, 90, 270]);
 });
 
+it('returns the upright reading when no rotation is legible', async () => {
+  context.recognizer.setLineTexts(['£| Bl Zi']);
+  jest.spyOn(context.recognizer, 'recognizeLines').mockResolvedValueOnce([{ text: '4 x AA' }]);
+
+  expect(await recognizePhoto()).toMatchObject({ checklist: { lines: [{ title: '4 x AA' }] } });
+});
+
 it('returns the lines when the pixel step fails', async () => {
   jest.spyOn(context.imageProcessor, 'cropImage').mockRejectedValue(new Error('Out of memory'));
 

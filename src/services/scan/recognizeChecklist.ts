@@ -1,3 +1,4 @@
+import { isReadingLegible } from '../../domain/review/isReadingLegible';
 import { analyzePage } from '../../domain/scan/analyzePage';
 import { buildChecklist } from '../../domain/scan/buildChecklist';
 import type { Checklist } from '../../domain/scan/Checklist';
@@ -34,13 +35,13 @@ export async function recognizeChecklist(
   }
 }
 
-/** Stops at the first rotation that has more than noise. Noise is the result only when no rotation has. */
+/** Stops at the first legible rotation. When there is none, the first that has any text is the result. */
 async function readEachRotation(
   context: ServiceContext,
   photoUri: string,
   signal: AbortSignal,
 ): Promise<RecognitionResult> {
-  let noiseChecklist: Checklist | undefined;
+  let firstChecklist: Checklist | undefined;
   for (const rotationDegrees of ROTATIONS_DEGREES) {
     const image = await context.imageProcessor
       .normalizeImage(photoUri, rotationDegrees)
@@ -49,11 +50,12 @@ async function readEachRotation(
 
     const checklist = await deleteFileAfter(context, image.uri, () => readImage(context, image, signal));
     if (signal.aborted) return { status: 'cancelled' };
-    if (checklist.lines.some((line) => line.exclusionReason !== 'noise'))
+    if (isReadingLegible(checklist.lines, firstChecklist?.lines ?? [])) {
       return { status: 'recognized', checklist };
-    if (checklist.lines.length > 0) noiseChecklist ??= checklist;
+    }
+    if (checklist.lines.length > 0) firstChecklist ??= checklist;
   }
-  return noiseChecklist ? { status: 'recognized', checklist: noiseChecklist } : { status: 'noText' };
+  return firstChecklist ? { status: 'recognized', checklist: firstChecklist } : { status: 'noText' };
 }
 
 async function readImage(
