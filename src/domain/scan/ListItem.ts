@@ -5,8 +5,8 @@ export interface ListItem {
   title: string;
   isDone: boolean;
   hasMarker: boolean;
-  /** Whether the pixels confirm that the row has no mark. A recognizer alone often drops one. */
-  isMarginBlank: boolean;
+  /** In line heights. Null if the row has a mark or its pixels were not read. */
+  blankMarginWidth: number | null;
   isUnderlined: boolean;
   /** `left` includes a mark that only the pixels show. */
   geometry: RowGeometry | null;

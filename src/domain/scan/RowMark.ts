@@ -13,8 +13,8 @@ export interface VisibleMark {
 
 interface AbsentMark {
   kind: 'absent';
-  /** False if there is ink in front of the text that was not accepted as a mark. */
-  isMarginBlank: boolean;
+  /** The width of the blank paper in front of the text, in line heights. Null if the row was not searched. */
+  blankMarginWidth: number | null;
   isUnderlined: boolean;
 }
 

@@ -5,14 +5,14 @@ import { extractPatch } from './marks/extractPatch';
 import { findMarkCandidate } from './marks/findMarkCandidate';
 import { getSearchWindows } from './marks/getSearchWindows';
 import { hasUnderline } from './marks/hasUnderline';
-import { isMarginBlank } from './marks/isMarginBlank';
+import { measureBlankMargin } from './marks/measureBlankMargin';
 import type { PageLayout, PageRow } from './PageLayout';
 import type { MarkerCrop } from './planMarkerCrop';
 import type { RowMark } from './RowMark';
 import { getMedian } from './statistics';
 
 const MAX_UNDERLINED_ROW_FRACTION = 0.3;
-const UNSEARCHED_ROW_MARK: RowMark = { kind: 'absent', isMarginBlank: false, isUnderlined: false };
+const UNSEARCHED_ROW_MARK: RowMark = { kind: 'absent', blankMarginWidth: null, isUnderlined: false };
 
 /** Returns one mark for each row of `layout`. `image` holds the decoded pixels of `crop`. */
 export function detectMarks(layout: PageLayout, crop: MarkerCrop, image: GrayscaleImage): RowMark[] {
@@ -36,7 +36,7 @@ export function detectMarks(layout: PageLayout, crop: MarkerCrop, image: Graysca
     const isUnderlined = hasLineBelow && !isRuledPaper;
     marksByRow.set(
       row,
-      visibleMarks[index] ?? { kind: 'absent', isMarginBlank: isMarginBlank(mask), isUnderlined },
+      visibleMarks[index] ?? { kind: 'absent', blankMarginWidth: measureBlankMargin(mask), isUnderlined },
     );
   }
   return layout.rows.map((row) => marksByRow.get(row) ?? UNSEARCHED_ROW_MARK);

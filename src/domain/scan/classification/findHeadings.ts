@@ -10,7 +10,7 @@ const MIN_LABEL_OFFSET = 0.5;
 const MIN_TITLE_HEIGHT = 1.7;
 
 /** A row pitch of this many times the median separates two sections. */
-const MIN_SECTION_PITCH_RATIO = 1.3;
+const MIN_SECTION_PITCH_RATIO = 1.5;
 const MIN_MARKED_FRACTION = 0.6;
 
 const LIST_NAME =
@@ -53,7 +53,7 @@ function isSectionHeading(
   if (item.title.endsWith(':')) return true;
   const startsSection =
     item.geometry !== null && (getRowPitch(previousItem, item) ?? Infinity) > style.minSectionPitch;
-  return style.isMarkedList && startsSection && isLabelAbove(item, nextItem);
+  return style.isMarkedList && (startsSection || item.isUnderlined) && isLabelAbove(item, nextItem);
 }
 
 /** A row that is aligned with the text below it is more likely an item whose marker was missed. */

@@ -1,8 +1,9 @@
+import { MAX_OUTLINE_LEVELS } from '../../outline/outline';
 import type { ChecklistLine } from '../Checklist';
 import type { ClassifiedItem } from '../classification/classifyItems';
 import { isIndentedUnder } from './spacing';
 
-const MAX_DEPTH = 3;
+const MAX_DEPTH = MAX_OUTLINE_LEVELS - 1;
 
 /**
  * Converts indentation to outline depth. An item is compared only with the latest item of each level, so
@@ -20,7 +21,18 @@ export function assignDepths(items: readonly ClassifiedItem[]): ChecklistLine[] 
     const { title, isDone, exclusionReason } = item;
     const depth = getDepth(items.slice(index).find((candidate) => candidate.exclusionReason !== 'noise'));
     if (exclusionReason === 'heading') ancestors = [];
-    if (exclusionReason === null) ancestors = [...ancestors.slice(0, depth), item];
+    if (exclusionReason === null && !isMarginOutlier(item, items[index - 1], ancestors))
+      ancestors = [...ancestors.slice(0, depth), item];
     return { title, isDone, depth, exclusionReason };
   });
+}
+
+/** One marked item to the left of a top-level item is misaligned, and is not the parent of the items after it. */
+function isMarginOutlier(
+  item: ClassifiedItem,
+  previousItem: ClassifiedItem | undefined,
+  ancestors: readonly ClassifiedItem[],
+): boolean {
+  if (!previousItem?.hasMarker || previousItem !== ancestors[0]) return false;
+  return item.hasMarker && isIndentedUnder(previousItem, item);
 }

@@ -6,6 +6,7 @@ import { getMedianRowPitch, getRowPitch } from './spacing';
 // In line heights.
 const MIN_FULL_ROW_WIDTH = 8;
 const MAX_TEXT_OFFSET = 1.5;
+/** A narrower marker is a dot, which may be too faint to find. */
 const MIN_HANGING_INDENT = 1;
 const MAX_ROW_PITCH = 2;
 
@@ -13,6 +14,8 @@ const MAX_ROW_PITCH = 2;
 const MAX_PITCH_RATIO = 1.4;
 /** The right margin of handwriting is ragged, so a row counts as full at this fraction of the widest. */
 const MIN_FULL_ROW_FRACTION = 0.75;
+const MIN_FULL_ROW_CHARACTER_COUNT = 12;
+const MIN_BLANK_INDENT_FRACTION = 0.85;
 
 const UNFINISHED_PHRASE = /([,&+]|\b(and|or|the|to|for|of|with|about|from))$/u;
 const LONG_SENTENCE = /^\p{Lu}\S*( \S+){5}/u;
@@ -56,15 +59,15 @@ function measurePageStyle(rows: readonly ListItem[]): PageStyle {
 function continuesTitle(row: ClassifiedItem, item: ClassifiedItem, style: PageStyle): boolean {
   if (row.hasMarker || row.exclusionReason || item.exclusionReason) return false;
   if (item.title.length + row.title.length >= MAX_TITLE_LENGTH) return false;
-  const lacksMarker = item.hasMarker && style.hasOpenMarkers;
+  const isLowerCase = LOWER_CASE_START.test(row.title);
+  if (isLowerCase && (UNFINISHED_PHRASE.test(item.title) || LONG_SENTENCE.test(item.title))) return true;
+  if (!item.hasMarker || !style.hasOpenMarkers || !row.geometry || !item.geometry) return false;
 
-  if (!LOWER_CASE_START.test(row.title)) {
-    // This is a new item whose marker was missed, unless the page's markers are too wide to miss.
-    const hangingIndent = (row.geometry?.left ?? 0) - (item.geometry?.left ?? 0);
-    return lacksMarker && row.isMarginBlank && hangingIndent >= MIN_HANGING_INDENT;
-  }
-  if (UNFINISHED_PHRASE.test(item.title) || LONG_SENTENCE.test(item.title)) return true;
-  return lacksMarker && (row.isMarginBlank || UPPER_CASE_START.test(item.title));
+  // Recognizers often drop a marker, so its absence counts only where the pixels show blank paper.
+  if (row.blankMarginWidth === null) return isLowerCase && UPPER_CASE_START.test(item.title);
+  const hangingIndent = row.geometry.left - item.geometry.left;
+  const isMarkerPositionBlank = row.blankMarginWidth > hangingIndent * MIN_BLANK_INDENT_FRACTION;
+  return isMarkerPositionBlank && (isLowerCase || hangingIndent >= MIN_HANGING_INDENT);
 }
 
 /** Returns whether `row` starts directly below `previousRow`, which had no room for its first word. */
@@ -83,6 +86,7 @@ function isWrapPosition(row: ListItem, previousRow: ListItem, style: PageStyle):
     geometry.left >= previous.left - MAX_TEXT_OFFSET &&
     geometry.left <= previous.textLeft + MAX_TEXT_OFFSET &&
     previousWidth >= MIN_FULL_ROW_WIDTH &&
+    previousRow.title.length >= MIN_FULL_ROW_CHARACTER_COUNT &&
     previousWidth + firstWordWidth >= availableWidth * MIN_FULL_ROW_FRACTION
   );
 }

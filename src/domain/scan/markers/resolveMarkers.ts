@@ -2,7 +2,7 @@ import type { ListItem } from '../ListItem';
 import type { PageRow, RowGeometry } from '../PageLayout';
 import type { RowMark, VisibleMark } from '../RowMark';
 import { type AmbiguousMarker, parseAmbiguousMarker } from './parseAmbiguousMarker';
-import { removeMisreadMark } from './removeMisreadMark';
+import { removeMisreadMark, startsWithXWord } from './removeMisreadMark';
 
 const MIN_MARKED_ROW_COUNT = 2;
 const MIN_MARKED_ROW_FRACTION = 0.5;
@@ -34,16 +34,17 @@ function getVisibleMark(rowMark: RowMark | undefined): VisibleMark | null {
 
 function createItem(row: PageRow, rowMark: RowMark | undefined, style: PageStyle): ListItem {
   const mark = getVisibleMark(rowMark);
-  const isPrefixMarker = mark ? mark.isInsideFrame : style.isMarkedList || row.isFirstTokenDetached;
+  const isPrefixMarker = row.isFirstTokenDetached || (mark ? mark.isInsideFrame : style.isMarkedList);
   const prefix = isPrefixMarker ? findAmbiguousPrefix(row) : null;
   const text =
     mark?.isInsideFrame && !row.marker ? removeMisreadMark(row.text, mark.kind, style.readsBoxes) : row.text;
   const isDoneInText = row.marker === 'done' || (prefix?.marker === 'done' && mark?.kind !== 'empty');
+  const isCrossed = mark?.kind === 'crossed' && !(mark.isInsideFrame && startsWithXWord(row.text));
   return {
     title: prefix?.text ?? text,
-    isDone: isDoneInText || mark?.kind === 'ticked' || mark?.kind === 'crossed',
+    isDone: isDoneInText || mark?.kind === 'ticked' || isCrossed,
     hasMarker: (row.marker ?? mark ?? prefix) !== null,
-    isMarginBlank: rowMark?.kind === 'absent' && rowMark.isMarginBlank,
+    blankMarginWidth: rowMark?.kind === 'absent' ? rowMark.blankMarginWidth : null,
     isUnderlined: rowMark?.kind === 'absent' && rowMark.isUnderlined,
     geometry: row.geometry && mark ? includeMark(row.geometry, mark) : row.geometry,
   };

@@ -9,13 +9,19 @@ const BACKGROUND_TILE_SIZE = 0.4;
 /** Contrast is the percentage by which a pixel is darker than the paper around it. */
 const MIN_INK_CONTRAST = 10;
 const MIN_FRACTION_OF_TEXT_CONTRAST = 0.3;
-const MAX_FRACTION_OF_TEXT_CONTRAST = 0.6;
+const MAX_FRACTION_OF_TEXT_CONTRAST = 0.55;
 const RULING_CONTRAST_FACTOR = 1.8;
+const DARK_INK_CONTRAST_FACTOR = 1.5;
 const TEXT_QUANTILE = 0.8;
 const RULING_QUANTILE = 0.08;
 
+export const PAPER = 0;
+/** Belongs to a stroke only if it is connected to `DARK_INK` (hysteresis thresholding). */
+const FAINT_INK = 1;
+export const DARK_INK = 2;
+
 export interface InkMask extends Size {
-  /** 1 for ink and 0 for paper, in row-major order. */
+  /** `PAPER`, `FAINT_INK` or `DARK_INK` for each pixel, in row-major order. */
   values: Uint8Array;
   pixelsPerLineHeight: number;
 }
@@ -27,7 +33,9 @@ export function binarizePatch(patch: Patch): InkMask {
   const threshold = chooseThreshold(contrasts, patch);
   const values = new Uint8Array(contrasts.length);
   for (let index = 0, count = values.length; index < count; index++) {
-    if ((contrasts[index] ?? 0) > threshold) values[index] = 1;
+    const contrast = contrasts[index] ?? 0;
+    if (contrast > threshold)
+      values[index] = contrast > threshold * DARK_INK_CONTRAST_FACTOR ? DARK_INK : FAINT_INK;
   }
   return { width, height, values, pixelsPerLineHeight };
 }
@@ -59,7 +67,10 @@ function measureContrasts({ width, height, pixels, pixelsPerLineHeight }: Patch)
 }
 
 /** A ruled line crosses every pixel column, so the lowest column maxima measure it and the highest measure text. */
-function chooseThreshold(contrasts: Uint8Array, { width, height, pixelsPerLineHeight }: Patch): number {
+function chooseThreshold(
+  contrasts: Uint8Array,
+  { width, height, pixels, pixelsPerLineHeight }: Patch,
+): number {
   const columnMaxima = new Uint8Array(width);
   for (let x = 0; x < width; x++) {
     let maximum = 0;
@@ -73,10 +84,9 @@ function chooseThreshold(contrasts: Uint8Array, { width, height, pixelsPerLineHe
     columnMaxima.subarray(WINDOW_LEFT_EXTENT * pixelsPerLineHeight),
     TEXT_QUANTILE,
   );
-  const rulingContrast = getQuantile(
-    columnMaxima.filter((maximum) => maximum > 0),
-    RULING_QUANTILE,
-  );
+  const centreRow = pixels.subarray(Math.floor(height / 2) * width);
+  const visibleMaxima = columnMaxima.filter((_, x) => centreRow[x] !== OUTSIDE_IMAGE);
+  const rulingContrast = getQuantile(visibleMaxima, RULING_QUANTILE);
   return Math.max(
     MIN_INK_CONTRAST,
     textContrast * MIN_FRACTION_OF_TEXT_CONTRAST,

@@ -4,6 +4,8 @@ import type { Glyph } from './findGlyphs';
 
 /** A pixel row or column counts if it encloses this fraction of what the fullest one does. */
 const MIN_PROFILE_FRACTION = 0.4;
+/** An open corner interrupts the enclosed area for up to this fraction of a side. */
+const MAX_CORNER_GAP_FRACTION = 0.15;
 
 /** Returns the bounds of the main area of `enclosedPoints`, without thin strokes that extend from it. */
 export function findDenseBounds(enclosedPoints: readonly Point[]): Bounds {
@@ -40,12 +42,15 @@ export function getEnclosedPoints({ points, left, top, right, bottom }: Glyph): 
 function findDenseRange(coordinates: readonly number[], maxCoordinate: number): [number, number] {
   const counts = new Uint16Array(maxCoordinate + 1);
   for (const coordinate of coordinates) counts[coordinate] = (counts[coordinate] ?? 0) + 1;
-  const minCount = Math.max(...counts) * MIN_PROFILE_FRACTION;
+  const maxCount = Math.max(...counts);
   let range: [number, number] = [0, -1];
   let start = 0;
+  let previousEnd = -Infinity;
   for (let end = 0; end <= maxCoordinate; end++) {
-    if ((counts[end] ?? 0) < minCount) start = end + 1;
-    else if (end - start > range[1] - range[0]) range = [start, end];
+    if ((counts[end] ?? 0) < maxCount * MIN_PROFILE_FRACTION) continue;
+    if (end - previousEnd > maxCount * MAX_CORNER_GAP_FRACTION + 1) start = end;
+    if (end - start > range[1] - range[0]) range = [start, end];
+    previousEnd = end;
   }
   return range;
 }

@@ -1,6 +1,6 @@
 import { type Bounds, getBounds } from '../geometry';
 import type { Point } from '../RecognizedLine';
-import type { InkMask } from './binarizePatch';
+import { DARK_INK, type InkMask, PAPER } from './binarizePatch';
 
 // In line heights.
 const MIN_DOT_SIZE = 0.09;
@@ -56,15 +56,15 @@ function isPartOf(part: Bounds, whole: Bounds, margin: number): boolean {
 function findComponents({ width, height, values }: InkMask): Glyph[] {
   const unvisited = values.slice();
   const components: Glyph[] = [];
-  for (let start = unvisited.indexOf(1); start >= 0; start = unvisited.indexOf(1, start)) {
-    unvisited[start] = 0;
+  for (let start = unvisited.indexOf(DARK_INK); start >= 0; start = unvisited.indexOf(DARK_INK, start)) {
+    unvisited[start] = PAPER;
     const points = [{ x: start % width, y: Math.floor(start / width) }];
     for (const point of points) {
       const left = point.x > 0 ? point.x - 1 : 0;
       for (let y = point.y > 0 ? point.y - 1 : 0; y <= point.y + 1 && y < height; y++) {
         for (let x = left; x <= point.x + 1 && x < width; x++) {
-          if (unvisited[y * width + x] === 0) continue;
-          unvisited[y * width + x] = 0;
+          if (unvisited[y * width + x] === PAPER) continue;
+          unvisited[y * width + x] = PAPER;
           points.push({ x, y });
         }
       }

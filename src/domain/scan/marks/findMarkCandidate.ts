@@ -9,7 +9,7 @@ import { WINDOW_LEFT_EXTENT } from './getSearchWindows';
 // In line heights.
 const MAX_MARK_WIDTH = 1.8;
 const MIN_GAP = 0.06;
-const MAX_BULLET_GAP = 1.8;
+const MAX_GAP_WITHOUT_OUTLINE = 1.8;
 const MIN_DISTINCT_GAP = 0.2;
 const MAX_LETTER_GAP = 0.33;
 /** A glyph that extends less far into the recognizer's frame was not read. */
@@ -68,7 +68,7 @@ function createCandidate(
   };
   const gapAfter = getGap(bounds, nextGlyph);
   const gap = Math.min(getGap(glyphs[index - 1], bounds) ?? Infinity, gapAfter ?? Infinity);
-  if (gap < MIN_GAP || (mark.kind === 'bullet' && (gapAfter ?? 0) > MAX_BULLET_GAP)) return null;
+  if (gap < MIN_GAP || (!outlineShape && (gapAfter ?? 0) > MAX_GAP_WITHOUT_OUTLINE)) return null;
 
   const letterGap = getGap(nextGlyph, glyphs[index + 2]) ?? 0;
   const mayBeLetter =

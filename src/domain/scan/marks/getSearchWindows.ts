@@ -3,7 +3,7 @@ import type { Bounds } from '../geometry';
 import type { PageRow } from '../PageLayout';
 
 // In line heights from the start of the row. The recognizer's frame may or may not include the mark.
-export const WINDOW_LEFT_EXTENT = 4;
+export const WINDOW_LEFT_EXTENT = 4.5;
 const WINDOW_RIGHT_EXTENT = 3;
 const WINDOW_VERTICAL_EXTENT = 1;
 

@@ -1,4 +1,4 @@
-import { type Corners, getDistance } from '../geometry';
+import { type Corners, getBounds, getDistance } from '../geometry';
 import type { Point } from '../RecognizedLine';
 
 const SAMPLE_POSITIONS = [0.2, 0.35, 0.5, 0.65, 0.8];
@@ -20,6 +20,19 @@ export function findCorners(points: readonly Point[]): Corners {
     findExtremePoint(points, 1, 1),
     findExtremePoint(points, -1, 1),
   ];
+}
+
+/** Returns where the strokes of a cross with these `corners` meet: the centre of its narrowest pixel row. */
+export function findIntersection(points: readonly Point[], corners: Corners): Point {
+  const [topLeft, topRight, bottomRight, bottomLeft] = corners;
+  let narrowestRow = getBounds(points);
+  for (let y = Math.max(topLeft.y, topRight.y); y <= Math.min(bottomLeft.y, bottomRight.y); y++) {
+    const rowPoints = points.filter((point) => point.y === y);
+    const row = getBounds(rowPoints);
+    if (rowPoints.length > 0 && row.right - row.left < narrowestRow.right - narrowestRow.left)
+      narrowestRow = row;
+  }
+  return { x: (narrowestRow.left + narrowestRow.right) / 2, y: narrowestRow.top };
 }
 
 export function getSides([topLeft, topRight, bottomRight, bottomLeft]: Corners): Stroke[] {
