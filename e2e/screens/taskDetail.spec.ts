@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { changeSettings, openApp, type AppSettings } from '../support/app';
+import { openWorkOutline } from '../support/areas';
 import { defineScreenState } from '../support/defineScreenState';
 import { expect } from '../support/test';
 
@@ -85,4 +86,15 @@ defineScreenState('error', async (page) => {
   await changeSettings(page, { storage: 'reads-fail' });
   await tapButton(page, 'Open Spring launch');
   await expect(page.getByText('This didn’t load')).toBeVisible();
+});
+
+defineScreenState('archived area', async (page) => {
+  await openWorkOutline(page);
+  await tapButton(page, 'Area options');
+  await tapButton(page, /^Archive area/);
+  await page.getByRole('tab', { name: 'Today' }).tap();
+  await tapButton(page, 'Search');
+  await page.getByLabel('Search tasks').fill('photographer');
+  await tapButton(page, /^Brief the photographer/);
+  await expect(page.getByText(/^Work is archived/)).toBeVisible();
 });
