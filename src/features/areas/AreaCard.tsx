@@ -11,6 +11,7 @@ import { layout } from '../../ui/theme/layout';
 import { radii } from '../../ui/theme/radii';
 import { spacing } from '../../ui/theme/spacing';
 import { useTheme } from '../../ui/theme/useTheme';
+import { isLongAreaName } from './isLongAreaName';
 import { NextTasksPreview } from './NextTasksPreview';
 
 const RING_SIZE = 48;
@@ -61,7 +62,11 @@ export function AreaCard({ summary, onPress, onOpenMenu }: AreaCardProps): React
             </Typography>
           </ProgressRing>
         </View>
-        <Typography variant="subheading" colour={colours.onAreaCard}>
+        <Typography
+          variant={isLongAreaName(area.name) ? 'label' : 'subheading'}
+          weight="semibold"
+          colour={colours.onAreaCard}
+        >
           {area.name}
         </Typography>
         <Typography variant="caption" colour={colours.onAreaCard}>

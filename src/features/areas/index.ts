@@ -1,2 +1,3 @@
 export { AreaMenu } from './AreaMenu';
 export { AreasScreen } from './AreasScreen';
+export { isLongAreaName } from './isLongAreaName';

@@ -7,6 +7,7 @@ import { Typography } from '../../ui/primitives/Typography';
 import { spacing } from '../../ui/theme/spacing';
 import { MAX_HEADER_FONT_SCALE } from '../../ui/theme/textVariants';
 import { useTheme } from '../../ui/theme/useTheme';
+import { isLongAreaName } from '../areas';
 import { AreaIcon } from '../tasks';
 
 export function OutlineHeader({ summary }: { summary: AreaSummary }): ReactElement {
@@ -19,7 +20,7 @@ export function OutlineHeader({ summary }: { summary: AreaSummary }): ReactEleme
           <AreaIcon area={area} size="xl" />
           <Typography
             role="heading"
-            variant="largeTitle"
+            variant={isLongAreaName(area.name) ? 'title' : 'largeTitle'}
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             style={styles.name}
           >
