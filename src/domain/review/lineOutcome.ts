@@ -4,7 +4,7 @@ import { normalizeSingleLine } from '../text/normalizeText';
 import type { ReviewLine } from './Review';
 
 /** What Import does with a line. */
-export type LineOutcome = 'create' | 'complete' | 'skip';
+type LineOutcome = 'create' | 'complete' | 'skip';
 
 export function getActiveMatch(line: ReviewLine): MatchCandidate | null {
   return line.isMatchIgnored ? null : line.match;

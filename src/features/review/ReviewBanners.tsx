@@ -14,7 +14,7 @@ export function ReviewBanners(): ReactElement {
       {lines.some((line) => line.match) && (
         <Banner
           icon="link"
-          message="Tasks you already have are not added again unless you choose to."
+          message="Some of these are already in your plan, so they won’t be added twice."
           style={styles.banner}
         />
       )}
