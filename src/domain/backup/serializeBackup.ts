@@ -30,7 +30,11 @@ export async function serializeBackup(
   await appendText('\n}\n');
 }
 
-/** Escapes U+FFFD, which `parseExportText` otherwise takes for an encoding error. */
+/** Returns ASCII only: one wider character would double the memory that the file takes as a string. */
 function toJson(value: unknown): string {
-  return JSON.stringify(value).replaceAll('\uFFFD', '\\ufffd');
+  return JSON.stringify(value).replace(/[^ -~]/g, escapeCodeUnit);
+}
+
+function escapeCodeUnit(codeUnit: string): string {
+  return `\\u${codeUnit.charCodeAt(0).toString(16).padStart(4, '0')}`;
 }

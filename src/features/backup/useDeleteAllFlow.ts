@@ -1,7 +1,6 @@
 import { deleteAllData } from '../../services/backup/deleteAllData';
 import type { ServiceContext } from '../../services/ServiceContext';
 import { useDialog } from '../../ui/overlays/useDialog';
-import { useToast } from '../../ui/overlays/useToast';
 import { useExportFlow } from './useExportFlow';
 
 export const DELETE_FAILURE_MESSAGE = 'Your data could not be deleted, so nothing has changed. Try again.';
@@ -9,7 +8,6 @@ export const DELETE_FAILURE_MESSAGE = 'Your data could not be deleted, so nothin
 /** Returns a function that offers an export, confirms, and then deletes all data. */
 export function useDeleteAllFlow(): (context: ServiceContext) => Promise<void> {
   const { showDialog, showConfirmation, showBlockingDialog } = useDialog();
-  const { showToast } = useToast();
   const runExportFlow = useExportFlow();
 
   async function confirmDeletion(context: ServiceContext): Promise<boolean> {
@@ -43,13 +41,12 @@ export function useDeleteAllFlow(): (context: ServiceContext) => Promise<void> {
     if (!(await confirmDeletion(context))) return;
     const closeDialog = showBlockingDialog({ title: 'Deleting your data', message: 'This takes a moment.' });
     const { isComplete } = await deleteAllData(context).finally(closeDialog);
-    showToast(
-      isComplete
-        ? { message: 'All your data was deleted.' }
-        : {
-            message: 'Your tasks were deleted, but some data remains. Uninstall Inktrail to remove it.',
-            tone: 'danger',
-          },
-    );
+    if (isComplete) return;
+    await showDialog({
+      title: 'Some data may remain',
+      message:
+        'Your tasks were deleted, but not every file or setting could be. Uninstall Inktrail to remove the rest.',
+      actions: [{ label: 'Close', value: null }],
+    });
   };
 }

@@ -20,7 +20,7 @@ it.each([
   ['a missing version', '{"app":"inktrail"}', 'The export has no “formatVersion”'],
   [
     'a file saved as Latin-1',
-    Buffer.from(FIXTURE_EXPORT_TEXT.replace(/[^\n -ÿ]/g, '?'), 'latin1').toString(),
+    Buffer.from(FIXTURE_EXPORT_TEXT.replace('\\u00e9', 'é'), 'latin1').toString(),
     'not saved as UTF-8',
   ],
 ])('refuses %s', async (_description, text, expectedMessage) => {

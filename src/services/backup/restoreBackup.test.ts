@@ -33,15 +33,11 @@ function reverseKeys(_key: string, value: unknown) {
   return isObject ? Object.fromEntries(Object.entries(value).reverse()) : value;
 }
 
-function escapeCodeUnit(codeUnit: string) {
-  return `\\u${codeUnit.charCodeAt(0).toString(16).padStart(4, '0')}`;
-}
-
 it.each([
   ['indentation', JSON.stringify(FIXTURE, null, '\t')],
   ['a byte order mark', `\uFEFF${FIXTURE_EXPORT_TEXT}`],
   ['CRLF line endings', FIXTURE_EXPORT_TEXT.replaceAll('\n', '\r\n')],
-  ['Unicode escapes', FIXTURE_EXPORT_TEXT.replace(/[^\n -~]/g, escapeCodeUnit)],
+  ['unescaped Unicode on one line', JSON.stringify(FIXTURE)],
   ['reversed keys', JSON.stringify(FIXTURE, reverseKeys)],
   ['reversed arrays', JSON.stringify(FIXTURE, reverseArray)],
   ['unknown fields', FIXTURE_EXPORT_TEXT.replaceAll('"id":', '"comment":"x","id":')],
