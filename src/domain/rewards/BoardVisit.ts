@@ -2,7 +2,7 @@ import { getAvatarPosition, getBoardPosition } from './boardProgress';
 import type { Progress } from './Progress';
 
 /** Where the user last saw the avatar on one board. */
-export interface BoardVisit {
+interface BoardVisit {
   nodeIndex: number;
   /** The board's `finishCount` at that time. A different count means that the board has restarted. */
   finishCount: number;

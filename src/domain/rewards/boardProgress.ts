@@ -8,7 +8,7 @@ export interface BoardAccess {
 }
 
 /** `locked` waits for the previous free board; `premium` waits for Pro. */
-export type BoardAvailability = 'playable' | 'finished' | 'locked' | 'premium';
+type BoardAvailability = 'playable' | 'finished' | 'locked' | 'premium';
 
 export function getBoardPosition(progress: Progress, boardId: string): BoardPosition {
   const position = progress.boardPositions.find((candidate) => candidate.boardId === boardId);

@@ -84,7 +84,7 @@ describe('the board picker', () => {
     await openAdventure();
     await pressButton(/^Choose a board/);
 
-    await pressButton('Saffron Dunes, Unlock with Pro');
+    await pressButton(/^Saffron Dunes.*Unlock with Pro$/);
     await pressButton('Subscribe');
 
     expect(getBoardButton()).toHaveTextContent(/Saffron Dunes/);

@@ -53,8 +53,7 @@ export function BoardOption({ board, status, isActive, onPress }: BoardOptionPro
   }
   return (
     <PressableBase
-      label={`${board.name}, ${status.text}`}
-      accessibilityHint={board.description}
+      label={`${board.name}. ${board.description} ${status.text}`}
       onPress={onPress}
       style={[optionStyle, isActive && styles.activeOption]}
     >
