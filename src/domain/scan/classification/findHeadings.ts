@@ -13,6 +13,7 @@ const MIN_TITLE_HEIGHT = 1.7;
 const MIN_SECTION_PITCH_RATIO = 1.5;
 const MIN_MARKED_FRACTION = 0.6;
 
+/** Applied after `removeDates`, which leaves "'s tasks" of "Today's tasks". */
 const LIST_NAME =
   /^\W*(s )?((my|daily|weekly) )?((things )?to[- ]?do'?s?( list)?|tasks|notes|agenda|(this|next) week|(check|task |shopping |grocery |packing )?list)( for)?[\s\d.,:!-]*$/iu;
 
@@ -21,7 +22,7 @@ interface PageStyle {
   minSectionPitch: number;
 }
 
-/** Returns the page title and the section headings among `items`.  */
+/** Returns the page title and the section headings among `items`. */
 export function findHeadings(items: readonly ListItem[]): Set<ListItem> {
   const [firstItem, ...bodyItems] = items;
   if (!firstItem || bodyItems.length === 0) return new Set();
@@ -34,6 +35,7 @@ export function findHeadings(items: readonly ListItem[]): Set<ListItem> {
     isSectionHeading(item, items[index - 1], items[index + 1], style),
   );
   if (isPageTitle(firstItem, bodyItems, style)) headings.push(firstItem);
+  // A stray stroke in front of "To do" can pass for a bullet.
   return new Set(headings.filter((item) => !item.hasMarker || (item === firstItem && isListName(item))));
 }
 

@@ -18,6 +18,7 @@ const MIN_FULL_ROW_CHARACTER_COUNT = 12;
 const MIN_BLANK_INDENT_FRACTION = 0.85;
 
 const UNFINISHED_PHRASE = /([,&+]|\b(and|or|the|to|for|of|with|about|from))$/u;
+/** Capitalized, with at least six words. */
 const LONG_SENTENCE = /^\p{Lu}\S*( \S+){5}/u;
 const LOWER_CASE_START = /^\(?\p{Ll}/u;
 const UPPER_CASE_START = /^\p{Lu}/u;

@@ -18,7 +18,7 @@ const INTERIOR_RADIUS = 0.34;
 const MIN_CENTRE_INK_FRACTION = 0.12;
 const MIN_SOLID_INK_FRACTION = 0.65;
 
-export interface GlyphClass {
+interface GlyphClass {
   /** Null for any other shape, which may be a character. */
   kind: MarkKind | null;
   outlineShape: OutlineShape | null;

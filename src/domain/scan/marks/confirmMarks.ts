@@ -11,7 +11,7 @@ const MAX_ALIGNMENT_OFFSET = 0.6;
 
 /**
  * Rejects the candidates that the rest of the page does not support, since one letter can look like a mark.
- * `candidates` and the result have one element for each searched row.
+ * `candidates` and the result have one element for each searched row. `medianRowLeft` is a page x.
  */
 export function confirmMarks(
   candidates: readonly (MarkCandidate | null)[],

@@ -5,7 +5,7 @@ import type { Glyph } from './findGlyphs';
 /** A pixel row or column counts if it encloses this fraction of what the fullest one does. */
 const MIN_PROFILE_FRACTION = 0.4;
 /** An open corner interrupts the enclosed area for up to this fraction of a side. */
-const MAX_CORNER_GAP_FRACTION = 0.15;
+const MAX_CORNER_GAP_FRACTION = 0.2;
 
 /** Returns the bounds of the main area of `enclosedPoints`, without thin strokes that extend from it. */
 export function findDenseBounds(enclosedPoints: readonly Point[]): Bounds {
