@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toPercent } from '../../domain/outline/outline';
-import { formatCount } from '../../domain/text/formatCount';
 import type { AreaSummary } from '../../services/areas/areaQueries';
 import { Icon } from '../../ui/primitives/Icon';
 import { PressableBase } from '../../ui/primitives/PressableBase';
@@ -12,7 +11,7 @@ import { radii } from '../../ui/theme/radii';
 import { spacing } from '../../ui/theme/spacing';
 import { useTheme } from '../../ui/theme/useTheme';
 import { isLongAreaName } from './isLongAreaName';
-import { NextTasksPreview } from './NextTasksPreview';
+import { formatNextTasks, NextTasksPreview } from './NextTasksPreview';
 
 const RING_SIZE = 48;
 const RING_STROKE_WIDTH = 4;
@@ -31,7 +30,7 @@ export function AreaCard({ summary, onPress, onOpenMenu }: AreaCardProps): React
   const percent = toPercent(progress);
   return (
     <PressableBase
-      label={`${area.name}, ${formatCount(openTaskCount, 'open task')}, ${percent}% done`}
+      label={`${area.name}, ${openTaskCount} open, ${percent}%, ${formatNextTasks(nextTasks)}`}
       onPress={onPress}
       onLongPress={onOpenMenu}
       accessibilityActions={MENU_ACTIONS}
@@ -39,10 +38,19 @@ export function AreaCard({ summary, onPress, onOpenMenu }: AreaCardProps): React
       style={styles.card}
     >
       <View style={[styles.tab, { backgroundColor: cardBack }]} />
-      <View style={[styles.back, { backgroundColor: cardBack }]}>
-        <NextTasksPreview tasks={nextTasks} />
-      </View>
       <View style={[styles.front, { backgroundColor: cardFront, borderColor: colours.areaCardTrack }]}>
+        <View>
+          <Typography
+            variant={isLongAreaName(area.name) ? 'label' : 'subheading'}
+            weight="semibold"
+            colour={colours.onAreaCard}
+          >
+            {area.name}
+          </Typography>
+          <Typography variant="caption" colour={colours.onAreaCard}>
+            {openTaskCount} open
+          </Typography>
+        </View>
         <View style={styles.iconRow}>
           <Icon name={area.icon} size="lg" colour={colours.onAreaCard} />
           <ProgressRing
@@ -62,23 +70,17 @@ export function AreaCard({ summary, onPress, onOpenMenu }: AreaCardProps): React
             </Typography>
           </ProgressRing>
         </View>
-        <Typography
-          variant={isLongAreaName(area.name) ? 'label' : 'subheading'}
-          weight="semibold"
-          colour={colours.onAreaCard}
-        >
-          {area.name}
-        </Typography>
-        <Typography variant="caption" colour={colours.onAreaCard}>
-          {openTaskCount} open
-        </Typography>
+      </View>
+      <View style={[styles.back, { backgroundColor: cardBack }]}>
+        <NextTasksPreview tasks={nextTasks} />
       </View>
     </PressableBase>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, paddingTop: spacing.md },
+  // The children are in the order of the spoken label, which is drawn from the bottom up.
+  card: { flexGrow: 1, flexDirection: 'column-reverse', paddingTop: spacing.md },
   tab: {
     position: 'absolute',
     top: 0,
@@ -94,6 +96,13 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
   },
-  front: { flexGrow: 1, padding: spacing.md, borderRadius: radii.xl, borderTopWidth: layout.borderWidth },
+  front: {
+    flexGrow: 1,
+    flexDirection: 'column-reverse',
+    zIndex: 1,
+    padding: spacing.md,
+    borderRadius: radii.xl,
+    borderTopWidth: layout.borderWidth,
+  },
   iconRow: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
 });

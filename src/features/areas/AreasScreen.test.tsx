@@ -18,7 +18,7 @@ import { archiveArea } from '../../services/areas/areaWrites';
 
 function listCardNames() {
   return screen
-    .getAllByRole('button', { name: /% done$/ })
+    .getAllByRole('button', { name: / open, \d+%/ })
     .map((card) => card.props.accessibilityLabel.split(',')[0]);
 }
 
@@ -37,7 +37,7 @@ it('shows the open count, weighted progress and next task of an area', async () 
 
   await renderAreas(context);
 
-  expect(screen.getByRole('button', { name: 'Work, 1 open task, 25% done' })).toHaveTextContent(/Pay rent/);
+  expect(screen.getByRole('button', { name: 'Work, 1 open, 25%, Pay rent' })).toHaveTextContent(/Pay rent/);
 });
 
 it('reorders the areas', async () => {

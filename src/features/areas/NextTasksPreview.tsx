@@ -10,13 +10,18 @@ import { useTheme } from '../../ui/theme/useTheme';
 
 /** Keeps an empty line as high as a filled one at every text size, so adjacent cards align. */
 const NO_BREAK_SPACE = '\u00A0';
+const NO_TASKS_TEXT = 'Nothing to do';
+
+export function formatNextTasks(tasks: readonly Task[]): string {
+  return tasks.length === 0 ? NO_TASKS_TEXT : tasks.map(({ title }) => title).join(', ');
+}
 
 export function NextTasksPreview({ tasks }: { tasks: readonly Task[] }): ReactElement {
   const styles = useStyles();
   const [firstTask, secondTask] = tasks;
   return (
     <View style={styles.preview}>
-      <PreviewLine task={firstTask} placeholder="Nothing to do" />
+      <PreviewLine task={firstTask} placeholder={NO_TASKS_TEXT} />
       <PreviewLine task={secondTask} placeholder={NO_BREAK_SPACE} />
     </View>
   );
