@@ -40,7 +40,7 @@ export function WardrobePreview({
   const avatarSize = Math.round(frame.height * AVATAR_SIZE_RATIO);
   const size = { width: frame.width, height: top + HEADER_HEIGHT + avatarSize + spacing.xl };
   return (
-    <View style={[styles.preview, size, { paddingTop: top }]}>
+    <View style={[styles.preview, board && styles.boardPreview, size, { paddingTop: top }]}>
       <View style={StyleSheet.absoluteFill}>
         {board ? (
           <BoardThumbnail board={board} themeId={cosmetics.theme} topInset={top + HEADER_HEIGHT} {...size} />
@@ -61,9 +61,9 @@ export function WardrobePreview({
 }
 
 const styles = StyleSheet.create({
-  preview: {
+  preview: { marginBottom: spacing.xs },
+  boardPreview: {
     overflow: 'hidden',
-    marginBottom: spacing.xs,
     borderBottomLeftRadius: radii.xl,
     borderBottomRightRadius: radii.xl,
   },
