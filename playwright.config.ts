@@ -1,5 +1,9 @@
 import { defineConfig } from '@playwright/test';
-import { BROWSER_CONTEXT_OPTIONS, getLaunchOptions } from './e2e/support/browserOptions';
+import {
+  BROWSER_CONTEXT_OPTIONS,
+  getLaunchOptions,
+  SMALL_PHONE_VIEWPORT,
+} from './e2e/support/browserOptions';
 
 const EXPORT_SERVER_PORT = 8090;
 const EXPORT_TIMEOUT_MS = 10 * 60_000;
@@ -27,6 +31,7 @@ export default defineConfig({
     { name: 'journeys', testDir: 'e2e/journeys' },
     { name: 'accessibility', testDir: 'e2e/screens' },
     { name: 'screenshots', testDir: 'e2e/screens' },
+    { name: 'screenshots-small', testDir: 'e2e/screens', use: { viewport: SMALL_PHONE_VIEWPORT } },
   ],
   webServer: runningServerUrl
     ? undefined

@@ -1,7 +1,6 @@
 import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './browserOptions';
 import { expect, test } from './test';
 import { waitForStableDom } from './waitForStableDom';
 
@@ -28,24 +27,21 @@ async function checkAccessibility(page: Page): Promise<void> {
 }
 
 async function saveScreenshots(page: Page, pathPrefix: string): Promise<void> {
-  for (const viewport of [PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT]) {
-    await page.setViewportSize(viewport);
-    for (const scheme of COLOUR_SCHEMES) {
-      await setColourScheme(page, scheme);
-      await page.screenshot({ path: `${pathPrefix}.${scheme}.${viewport.width}.png` });
-    }
+  for (const scheme of COLOUR_SCHEMES) {
+    await setColourScheme(page, scheme);
+    await page.screenshot({ path: `${pathPrefix}.${scheme}.${page.viewportSize()?.width}.png` });
   }
 }
 
 /**
  * Declares one state of a screen. The `accessibility` project checks it with axe, and the `screenshots`
- * project saves it. `reachState` opens the app and ends by asserting that the state is visible.
+ * projects save it. `reachState` opens the app and ends by asserting that the state is visible.
  */
 export function defineScreenState(name: string, reachState: (page: Page) => Promise<void>): void {
   test(name, async ({ page }, testInfo) => {
     await reachState(page);
 
-    if (testInfo.project.name === 'screenshots') {
+    if (testInfo.project.name.startsWith('screenshots')) {
       const [specFileName = ''] = testInfo.titlePath;
       const featureName = path.basename(specFileName, '.spec.ts');
       const fileName = name.toLowerCase().replaceAll(/\W+/g, '-');
