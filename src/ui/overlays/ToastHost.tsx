@@ -7,20 +7,30 @@ import { useTabBarClearance } from '../theme/useTabBarClearance';
 import { useOverlayState } from './overlayStore';
 import { Toast } from './Toast';
 
-/** Positions the toast above the tab bar and the keyboard, or at the top while it would cover a sheet. */
-export function ToastHost(): ReactElement {
+/**
+ * Positions the toast above the keyboard and the screen's footer or the tab bar, or at the top while it would
+ * cover a sheet.
+ */
+export function ToastHost(): ReactElement | null {
   const toast = useOverlayState((state) => state.toast);
+  const footer = useOverlayState((state) => state.footer);
   const isSheetOpen = useOverlayState((state) => state.sheets.length > 0);
   const insets = useSafeAreaInsets();
   const tabBarClearance = useTabBarClearance();
-  const position = isSheetOpen ? { top: insets.top + spacing.sm } : { bottom: tabBarClearance };
+  if (toast === null) return null;
+
+  const bottom = footer ? footer.height + spacing.xs : tabBarClearance;
+  const position = isSheetOpen ? { top: insets.top + spacing.sm } : { bottom };
+  // Each toast has its own host, because a host that resized would move the toast that is fading out.
   return (
     <KeyboardStickyView
+      key={toast.id}
+      testID="toast-host"
       enabled={!isSheetOpen}
       offset={{ opened: insets.bottom }}
       style={[styles.host, position]}
     >
-      {toast && <Toast key={toast.id} {...toast} />}
+      <Toast {...toast} />
     </KeyboardStickyView>
   );
 }

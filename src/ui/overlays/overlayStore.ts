@@ -31,6 +31,8 @@ interface OverlayState {
   dialog: OpenDialog | null;
   toast: OpenToast | null;
   lastToastId: number;
+  /** The focused screen's footer. `height` includes the bottom inset. */
+  footer: { height: number } | null;
 }
 
 export type OverlayStore = StoreApi<OverlayState>;
@@ -38,7 +40,13 @@ export type OverlayStore = StoreApi<OverlayState>;
 export const OverlayStoreContext = createContext<OverlayStore | null>(null);
 
 export function createOverlayStore(): OverlayStore {
-  return createStore<OverlayState>(() => ({ sheets: [], dialog: null, toast: null, lastToastId: 0 }));
+  return createStore<OverlayState>(() => ({
+    sheets: [],
+    dialog: null,
+    toast: null,
+    lastToastId: 0,
+    footer: null,
+  }));
 }
 
 /** Returns the dialog or sheet that receives input, or null when the screen does. */

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFooterRegistration } from '../overlays/useFooterRegistration';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacing } from '../theme/spacing';
 import { Typography } from './Typography';
@@ -15,9 +16,12 @@ interface ActionFooterProps {
 export function ActionFooter({ caption, children }: ActionFooterProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const handleLayout = useFooterRegistration();
   return (
     <KeyboardStickyView
+      testID="action-footer"
       offset={{ opened: bottom }}
+      onLayout={handleLayout}
       style={[styles.footer, { paddingBottom: bottom + spacing.md }]}
     >
       {caption !== undefined && (
