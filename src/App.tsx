@@ -6,6 +6,7 @@ import { RecoveryScreen } from './features/recovery';
 import { SessionProvider, useLaunch } from './features/session';
 import { AppNavigation } from './navigation/AppNavigation';
 import type { Dependencies } from './platform/Dependencies';
+import { SystemAppearance } from './ui/theme/SystemAppearance';
 import { ThemeProvider } from './ui/theme/ThemeProvider';
 import { useAppFonts } from './ui/theme/useAppFonts';
 
@@ -20,6 +21,7 @@ export function App({ dependencies }: AppProps): ReactElement {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider appearance="system">
+          <SystemAppearance onError={logError} />
           <ErrorBoundary
             onError={(error) => logError(error)}
             fallbackRender={({ resetErrorBoundary }) => (

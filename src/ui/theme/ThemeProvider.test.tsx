@@ -1,5 +1,5 @@
-import { renderHook } from '@testing-library/react-native';
-import { useColorScheme } from 'react-native';
+import { render, renderHook } from '@testing-library/react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { ThemeProvider } from './ThemeProvider';
 import { useTheme } from './useTheme';
 
@@ -20,3 +20,20 @@ it.each([
     expect(result.current.scheme).toBe(expected);
   },
 );
+
+it('applies an explicit appearance to native views', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  await render(<ThemeProvider appearance="dark">{null}</ThemeProvider>);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+it('removes the native override when the appearance returns to system', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  const { rerender } = await render(<ThemeProvider appearance="dark">{null}</ThemeProvider>);
+
+  await rerender(<ThemeProvider appearance="system">{null}</ThemeProvider>);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith('auto');
+});
