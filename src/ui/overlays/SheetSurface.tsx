@@ -28,5 +28,6 @@ export function SheetSurface({ sheetId, title, children }: SheetSurfaceProps): R
 
 const styles = StyleSheet.create({
   surface: { flex: 1, overflow: 'hidden' },
-  inactive: { pointerEvents: 'none' },
+  // On iOS, 'none' clears `userInteractionEnabled` above an input that is refocused before the sheet reactivates.
+  inactive: { pointerEvents: 'box-only' },
 });
