@@ -10,16 +10,13 @@ import { type AreaFormOptions, useAreaForm } from './useAreaForm';
 /** Open while mounted, so each opening starts from `initialFields`. */
 export function AreaFormSheet(options: AreaFormOptions): ReactElement {
   const { fields, nameError, isDirty, isSaving, updateFields, submitForm } = useAreaForm(options);
-  const { showConfirmation } = useDialog();
+  const { showDiscardConfirmation } = useDialog();
   const isNew = options.areaId === undefined;
 
   function confirmDiscard(): Promise<boolean> {
-    return showConfirmation({
+    return showDiscardConfirmation({
       title: isNew ? 'Discard this area?' : 'Discard your changes?',
       message: 'What you entered has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
     });
   }
 

@@ -6,9 +6,6 @@ import { useReviewState, useReviewStore } from './reviewStore';
 const DISCARD_CONFIRMATION = {
   title: 'Discard this scan?',
   message: 'Your corrections will be lost. Nothing has been imported.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
 };
 
 /**
@@ -17,13 +14,14 @@ const DISCARD_CONFIRMATION = {
  */
 export function useDiscardConfirmation(): (onDiscard: () => void) => Promise<void> {
   const navigation = useNavigation();
-  const { showConfirmation } = useDialog();
+  const { showDiscardConfirmation } = useDialog();
   const store = useReviewStore();
   const hasUnsavedEdits = useReviewState((state) => state.hasUnsavedEdits);
 
   async function confirmDiscard(onDiscard: () => void): Promise<void> {
     // Reads the store, because an import navigates before the cleared flag has rendered.
-    if (!store.getState().hasUnsavedEdits || (await showConfirmation(DISCARD_CONFIRMATION))) onDiscard();
+    if (!store.getState().hasUnsavedEdits || (await showDiscardConfirmation(DISCARD_CONFIRMATION)))
+      onDiscard();
   }
 
   // An unedited Review is a draft too, because its photo no longer exists.

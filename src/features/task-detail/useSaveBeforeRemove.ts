@@ -6,7 +6,7 @@ import type { TextDraft } from './useTextDraft';
 /** Saves `drafts` before the screen is removed, and asks before discarding one that cannot be saved. */
 export function useSaveBeforeRemove(drafts: readonly TextDraft[]): void {
   const navigation = useNavigation();
-  const { showConfirmation } = useDialog();
+  const { showDiscardConfirmation } = useDialog();
   const isPendingRef = useRef(false);
 
   /** Resolves with false when the user chooses to keep editing. */
@@ -14,12 +14,9 @@ export function useSaveBeforeRemove(drafts: readonly TextDraft[]): void {
     const errors = await Promise.all(drafts.map((draft) => draft.saveText()));
     const unsavedFields = drafts.filter((_, index) => errors[index] !== null).map(({ field }) => field);
     if (unsavedFields.length === 0) return true;
-    return showConfirmation({
+    return showDiscardConfirmation({
       title: `Discard your changes to the ${unsavedFields.join(' and ')}?`,
       message: [...new Set(errors)].filter(Boolean).join(' '),
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
     });
   }
 

@@ -26,6 +26,8 @@ interface DialogControls {
   showDialog: <const Value>(options: DialogOptions<Value>) => Promise<Value | null>;
   /** Shows a two-button dialog, and resolves with true only when the user confirms. */
   showConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
+  /** Asks before unsaved input is lost, and resolves with true only when the user chooses Discard. */
+  showDiscardConfirmation: (text: DialogText) => Promise<boolean>;
   /** Shows a dialog that the user cannot dismiss, and returns the function that closes it. */
   showBlockingDialog: (options: DialogText) => () => void;
 }
@@ -64,6 +66,15 @@ function createDialogControls(store: OverlayStore): DialogControls {
     return isConfirmed ?? false;
   }
 
+  function showDiscardConfirmation(text: DialogText): Promise<boolean> {
+    return showConfirmation({
+      ...text,
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+  }
+
   function showBlockingDialog(text: DialogText): () => void {
     store.getState().dialog?.requestClose();
     const dialog: OpenDialog = { ...text, buttons: [], requestClose: () => undefined };
@@ -73,7 +84,7 @@ function createDialogControls(store: OverlayStore): DialogControls {
     };
   }
 
-  return { showDialog, showConfirmation, showBlockingDialog };
+  return { showDialog, showConfirmation, showDiscardConfirmation, showBlockingDialog };
 }
 
 /** The returned functions are referentially stable, and calling them does not re-render the caller. */
