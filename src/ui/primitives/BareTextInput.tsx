@@ -1,6 +1,6 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { MAX_FONT_SCALE, textVariants, type TextVariant } from '../theme/textVariants';
 import type { Tone } from '../theme/Theme';
 import { useTheme } from '../theme/useTheme';
@@ -28,6 +28,8 @@ export function BareTextInput({
   const Input = isInSheet ? SheetTextInput : TextInput;
   // iOS misaligns the text of a single-line input that has a line height.
   const { lineHeight, ...fontStyle } = textVariants[variant];
+  // Android fills the selection with this colour unchanged. iOS makes it translucent and also tints the caret.
+  const selectionColour = Platform.OS === 'android' ? colours.progressFillMuted : colours.progressFill;
   return (
     <Input
       aria-label={label}
@@ -35,7 +37,8 @@ export function BareTextInput({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colours.placeholder}
       cursorColor={colours.accentForeground}
-      selectionColor={colours.progressFill}
+      selectionColor={selectionColour}
+      selectionHandleColor={colours.accentForeground}
       {...inputProps}
       style={[
         styles.input,

@@ -8,6 +8,9 @@ import { useSpringTransition } from '../theme/useSpringTransition';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
+/** A touch that starts a scroll is cancelled within this time, so its row does not flash. */
+const HIGHLIGHT_DELAY_MS = 80;
+
 interface PressableBaseProps extends Omit<
   PressableProps,
   'children' | 'style' | 'disabled' | 'onPressIn' | 'onPressOut'
@@ -42,7 +45,13 @@ export function PressableBase({
   const baseStyle = [styles.target, style, isDisabled && styles.disabled];
 
   if (feedback === 'highlight') {
-    return <Pressable {...sharedProps} style={[baseStyle, isPressed && styles.highlighted]} />;
+    return (
+      <Pressable
+        {...sharedProps}
+        unstable_pressDelay={HIGHLIGHT_DELAY_MS}
+        style={[baseStyle, isPressed && styles.highlighted]}
+      />
+    );
   }
   const pressedStyle = transition ? [styles.dimmed, styles.scaled] : styles.dimmed;
   return (
