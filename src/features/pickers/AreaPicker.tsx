@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { isAreaActive } from '../../domain/areas/areaChanges';
 import { OptionSheet } from '../../ui/overlays/OptionSheet';
 import { useTheme } from '../../ui/theme/useTheme';
 import { useAreas } from '../tasks';
@@ -8,13 +9,11 @@ import type { PickerProps } from './PickerProps';
 export function AreaPicker({ onChange, title = 'Area', ...sheetProps }: PickerProps<string>): ReactElement {
   const { areaColours } = useTheme();
   const { data: areas = [] } = useAreas();
-  const options = areas
-    .filter((area) => area.archivedAt === null)
-    .map(({ id, name, icon, colour }) => ({
-      value: id,
-      label: name,
-      icon,
-      iconColour: areaColours[colour].foreground,
-    }));
+  const options = areas.filter(isAreaActive).map(({ id, name, icon, colour }) => ({
+    value: id,
+    label: name,
+    icon,
+    iconColour: areaColours[colour].foreground,
+  }));
   return <OptionSheet {...sheetProps} title={title} options={options} onSelect={onChange} />;
 }

@@ -1,3 +1,4 @@
+export { AreaChip } from './AreaChip';
 export { AreaPicker } from './AreaPicker';
 export { CalendarDay } from './CalendarDay';
 export { DatePicker } from './DatePicker';

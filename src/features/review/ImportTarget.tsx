@@ -4,15 +4,13 @@ import { formatRelativeDate } from '../../domain/dates/dateLabels';
 import { Chip } from '../../ui/primitives/Chip';
 import { Typography } from '../../ui/primitives/Typography';
 import { spacing } from '../../ui/theme/spacing';
-import { useTheme } from '../../ui/theme/useTheme';
-import { AreaPicker, DatePicker } from '../pickers';
+import { AreaChip, AreaPicker, DatePicker } from '../pickers';
 import { useSession } from '../session';
 import { useAreas } from '../tasks';
 import { useReviewActions, useReviewState } from './reviewStore';
 
 /** The area and the date that the new tasks get. */
 export function ImportTarget(): ReactElement {
-  const { areaColours } = useTheme();
   const today = useSession((state) => state.today);
   const areaId = useReviewState((state) => state.areaId);
   const dueDate = useReviewState((state) => state.dueDate);
@@ -26,16 +24,7 @@ export function ImportTarget(): ReactElement {
       <Typography variant="bodySmall" tone="secondary">
         Add to
       </Typography>
-      {area && (
-        <Chip
-          label={area.name}
-          aria-label={`Area, ${area.name}`}
-          icon={area.icon}
-          iconColour={areaColours[area.colour].foreground}
-          hasDropdown
-          onPress={() => setOpenPicker('area')}
-        />
-      )}
+      {area && <AreaChip area={area} onPress={() => setOpenPicker('area')} />}
       <Chip
         label={dateLabel}
         aria-label={`Date, ${dateLabel}`}
