@@ -55,6 +55,8 @@ const config: ExpoConfig = {
       : [...UNUSED_ANDROID_PERMISSIONS, ...DEVELOPMENT_ANDROID_PERMISSIONS],
   },
   plugins: [
+    // Registers the icon font with iOS at launch. Otherwise the first screen is drawn without icons.
+    '@react-native-vector-icons/feather',
     ['expo-build-properties', { android: { extraProguardRules: ML_KIT_KEEP_RULES } }],
     [
       'expo-camera',

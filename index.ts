@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { preventAutoHideAsync } from 'expo-splash-screen';
+import * as SplashScreen from 'expo-splash-screen';
 import { createElement, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './src/App';
@@ -8,7 +8,9 @@ import { createDeviceDependencies } from './src/platform/adapters/createDeviceDe
 const dependencies = createDeviceDependencies();
 
 // `App` hides the splash screen once its first screen is ready.
-preventAutoHideAsync().catch(dependencies.logError);
+SplashScreen.preventAutoHideAsync().catch(dependencies.logError);
+// The splash screen has the system's colour scheme, which can be the opposite of the app's.
+SplashScreen.setOptions({ fade: true });
 
 function Root(): ReactElement {
   return createElement(
