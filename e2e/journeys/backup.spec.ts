@@ -5,7 +5,7 @@ import { expect, test } from '../support/test';
 test('an export brings the planner back after all data is deleted', async ({ page }) => {
   await openApp(page, { sample: 1 });
   await expect(page.getByText('Send the quarterly budget')).toBeVisible();
-  const momentumButton = page.getByRole('button', { name: /^Momentum/ });
+  const momentumButton = page.getByRole('button', { name: /^\d+ Momentum/ });
   const momentumLabel = await momentumButton.getAttribute('aria-label');
 
   await page.getByRole('button', { name: 'Settings' }).tap();

@@ -3,7 +3,7 @@ import { expect, test } from '../support/test';
 
 test('a purchase continues to History, whose Back button returns to Today', async ({ page }) => {
   await openApp(page, { sample: 1 });
-  await page.getByRole('button', { name: /^Momentum/ }).tap();
+  await page.getByRole('button', { name: /^\d+ Momentum/ }).tap();
   await page.getByRole('button', { name: 'Unlock your history' }).tap();
 
   await page.getByRole('radio', { name: /^Monthly/ }).tap();

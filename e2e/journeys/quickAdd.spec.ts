@@ -33,7 +33,7 @@ test('removing a chip returns its words to the title', async ({ page }) => {
   await getButton(page, 'Add task').tap();
   await getButton(page, 'Dismiss').tap();
 
-  await expect(getButton(page, /^Plan lunch tomorrow, 15:00, reminder On time, priority High/)).toBeVisible();
+  await expect(getButton(page, /^Plan lunch tomorrow, 15:00, On time, High/)).toBeVisible();
 });
 
 test('a calendar choice wins over the typed date', async ({ page }) => {

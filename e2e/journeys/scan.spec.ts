@@ -29,7 +29,7 @@ test('a new user imports a photo, ticks a task and finds everything after a rest
   await page.getByRole('button', { name: 'Import 6 tasks' }).tap();
   await expect(page.getByText('6 tasks added to Work. 4 free imports left.')).toBeVisible();
   await getTaskCheckbox(page, 'Buy oat milk').tap();
-  await expect(page.getByRole('button', { name: /^Momentum 30 of 100/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^30 Momentum/ })).toBeVisible();
 
   await page.reload();
 

@@ -5,7 +5,7 @@ import { finishOnboarding } from '../support/onboarding';
 import { expect } from '../support/test';
 
 async function openHistory(page: Page) {
-  await page.getByRole('button', { name: /^Momentum/ }).tap();
+  await page.getByRole('button', { name: /^\d+ Momentum/ }).tap();
   await page.getByRole('button', { name: 'See your history' }).tap();
   await expect(page.getByRole('heading', { name: 'May 2027' })).toBeVisible();
 }

@@ -5,7 +5,7 @@ import { expect } from '../support/test';
 
 async function openPaywall(page: Page, settings: AppSettings = {}) {
   await openApp(page, { sample: 1, ...settings });
-  await page.getByRole('button', { name: /^Momentum/ }).tap();
+  await page.getByRole('button', { name: /^\d+ Momentum/ }).tap();
   await page.getByRole('button', { name: 'Unlock your history' }).tap();
   await expect(page.getByRole('heading', { name: 'Inktrail Pro' })).toBeVisible();
 }

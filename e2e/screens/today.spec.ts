@@ -39,7 +39,7 @@ defineScreenState('swiping', async (page) => {
 
 defineScreenState('Momentum sheet', async (page) => {
   await openToday(page);
-  await page.getByRole('button', { name: /^Momentum/ }).tap();
+  await page.getByRole('button', { name: /^\d+ Momentum/ }).tap();
   await expect(page.getByRole('button', { name: 'Unlock your history' })).toBeVisible();
 });
 

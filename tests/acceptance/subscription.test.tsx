@@ -19,7 +19,7 @@ async function restoreOnFreshInstall() {
 it('acceptance 9: Restore on a fresh install unlocks History', async () => {
   await restoreOnFreshInstall();
 
-  await pressButton(/^Momentum/);
+  await pressButton(/^\d+ Momentum/);
   await pressButton('See your history');
 
   expect(screen.getByRole('heading', { name: 'May 2027' })).toBeOnTheScreen();

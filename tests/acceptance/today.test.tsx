@@ -26,5 +26,5 @@ it('acceptance 7: completing one of two tasks planned at 09:00, one high priorit
 
   await pressControl('checkbox', 'Buy milk');
 
-  expect(screen.getByRole('button', { name: /^Momentum 70 of 100/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^70 Momentum/ })).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ async function openHistory(totalsByDate: Record<string, number> = {}) {
   context.storeAccount.setState({ billing: 'active' });
   await saveMomentumTotals(context, totalsByDate);
   await renderApp(context);
-  await pressButton(/^Momentum/);
+  await pressButton(/^\d+ Momentum/);
   await pressButton('See your history');
   return context;
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { calculateMomentum, MAX_MOMENTUM } from '../../domain/momentum/momentum';
+import { calculateMomentum } from '../../domain/momentum/momentum';
 import { getMomentumDay } from '../../services/momentum/getMomentumDay';
 import { Icon } from '../../ui/primitives/Icon';
 import { PressableBase } from '../../ui/primitives/PressableBase';
@@ -22,14 +22,15 @@ export function MomentumCard(): ReactElement {
   const query = useServiceQuery(['momentumDay', today], (context) => getMomentumDay(context, today));
   const day = query.data ?? calculateMomentum(today, []);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const spokenParts = MOMENTUM_PARTS.map(
-    ({ label, field, maxPoints }) => `${label} ${day[field]} of ${maxPoints}`,
+  const partLabels = MOMENTUM_PARTS.map(
+    ({ label, field, maxPoints }) => `${label} ${day[field]}/${maxPoints}`,
   );
 
   return (
     <>
       <PressableBase
-        label={[`Momentum ${day.total} of ${MAX_MOMENTUM}`, ...spokenParts].join(', ')}
+        label={[`${day.total} Momentum`, ...partLabels].join(', ')}
+        accessibilityHint="Explains today’s score"
         onPress={() => setIsSheetOpen(true)}
         style={styles.card}
       >

@@ -7,13 +7,13 @@ import {
   pressControl,
   renderApp,
 } from '../../../tests/helpers/renderApp';
+import { addTestImports } from '../../../tests/helpers/reviews';
 import { FREE_IMPORTS_PER_MONTH } from '../../domain/quota/importQuota';
-import { saveImportRecords } from '../../repositories/importRecordRepository';
 
 type StoreAccount = Partial<ReturnType<TestContext['storeAccount']['getState']>>;
 
 async function pressHistoryLock() {
-  await pressButton(/^Momentum/);
+  await pressButton(/^\d+ Momentum/);
   await pressButton('Unlock your history');
 }
 
@@ -42,13 +42,7 @@ describe('reason', () => {
 
   it('names the reset date of an exhausted quota', async () => {
     const context = await createTestContext({ now: '2027-05-11T09:00' });
-    const records = Array.from({ length: FREE_IMPORTS_PER_MONTH }, () => ({
-      id: context.createUuid(),
-      monthKey: '2027-05',
-      createdAt: '2027-05-10T09:00:00.000Z',
-      lineCount: 1,
-    }));
-    await context.database.runTransaction((executor) => saveImportRecords(executor, records));
+    await addTestImports(context, FREE_IMPORTS_PER_MONTH);
     await renderApp(context);
 
     await pressButton('Scan');
@@ -176,7 +170,7 @@ describe('purchase', () => {
 
     context.storeAccount.setState({ billing: 'active' });
     await emitLifecycleEvent(context, 'foreground');
-    await pressButton(/^Momentum/);
+    await pressButton(/^\d+ Momentum/);
 
     expect(getButton('See your history')).toBeOnTheScreen();
     expect(queryHistoryHeading()).not.toBeOnTheScreen();

@@ -14,7 +14,7 @@ async function submitSearch(query: string) {
 it('shows a match with its area and parent', async () => {
   await submitSearch('cafe');
 
-  expect(screen.getByRole('button', { name: 'Book the café, in Work, part of Launch' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Book the café, Work, Launch' })).toBeOnTheScreen();
 });
 
 it('says when nothing matches', async () => {

@@ -55,9 +55,6 @@ export function TaskRow({
 
   const isClosed = isDone || task.status === 'cancelled';
   const items = getMetadataItems(task, { ...options, area, today, uses24HourClock, hasReminderWarning });
-  const spokenItems = items.map(({ spokenPrefix, text }) =>
-    spokenPrefix ? `${spokenPrefix} ${text}` : text,
-  );
 
   return (
     <View style={[styles.row, { paddingLeft: spacing.xs + indent }]}>
@@ -71,7 +68,8 @@ export function TaskRow({
         colour={areaColours[area.colour].foreground}
       />
       <PressableBase
-        label={[task.title, ...spokenItems].join(', ')}
+        label={[task.title, ...items.map(({ text }) => text)].join(', ')}
+        accessibilityHint={items.flatMap(({ hint }) => hint ?? []).join(', ')}
         feedback="highlight"
         onPress={() => navigation.push('TaskDetail', { taskId: task.id })}
         accessibilityActions={actions?.map(({ label }) => ({ name: label, label }))}
@@ -80,21 +78,19 @@ export function TaskRow({
         }
         style={styles.body}
       >
-        <View style={styles.text}>
-          <Typography
-            variant="bodyMedium"
-            tone={isClosed ? 'secondary' : 'primary'}
-            numberOfLines={2}
-            style={isClosed && styles.closedTitle}
-          >
-            {task.title}
-          </Typography>
-          {items.length > 0 && <TaskMetadata items={items} />}
-        </View>
-        {isDone && rewardedTaskId === task.id && (
-          <XpLabel xp={XP_PER_WEIGHT * task.weight} onTimeout={() => setRewardedTaskId(null)} />
-        )}
+        <Typography
+          variant="bodyMedium"
+          tone={isClosed ? 'secondary' : 'primary'}
+          numberOfLines={2}
+          style={isClosed && styles.closedTitle}
+        >
+          {task.title}
+        </Typography>
+        {items.length > 0 && <TaskMetadata items={items} />}
       </PressableBase>
+      {isDone && rewardedTaskId === task.id && (
+        <XpLabel xp={XP_PER_WEIGHT * task.weight} onTimeout={() => setRewardedTaskId(null)} />
+      )}
       {trailing}
     </View>
   );
@@ -113,14 +109,11 @@ const styles = StyleSheet.create({
   },
   body: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'center',
     minHeight: layout.minRowHeight,
     paddingVertical: spacing.sm,
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg,
   },
-  text: { flex: 1 },
   closedTitle: { textDecorationLine: 'line-through' },
 });

@@ -1,7 +1,9 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Typography } from '../../ui/primitives/Typography';
 import { motion } from '../../ui/theme/motion';
+import { spacing } from '../../ui/theme/spacing';
 
 const VISIBLE_DURATION_MS = 2500;
 
@@ -18,10 +20,12 @@ export function XpLabel({ xp, onTimeout }: XpLabelProps): ReactElement {
   }, []);
 
   return (
-    <Animated.View entering={FadeInDown.duration(motion.fadeDurationMs)}>
+    <Animated.View entering={FadeInDown.duration(motion.fadeDurationMs)} style={styles.label}>
       <Typography variant="label" weight="semibold" tone="accent">
         +{xp} XP
       </Typography>
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({ label: { marginRight: spacing.lg } });

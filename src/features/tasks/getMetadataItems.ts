@@ -11,8 +11,8 @@ import type { Tone } from '../../ui/theme/Theme';
 export interface MetadataItem {
   icon: IconName;
   text: string;
-  /** Names for a screen reader what the icon shows. */
-  spokenPrefix?: string;
+  /** Spoken after the row's visible text, when `text` has no clear meaning without `icon`. */
+  hint?: string;
   tone?: Tone;
 }
 
@@ -38,8 +38,9 @@ export function getMetadataItems(task: Task, context: MetadataContext): Metadata
   if (task.status === 'cancelled') items.push({ icon: 'slash', text: 'Cancelled' });
   if (task.weight > MIN_WEIGHT) items.push({ icon: 'bar-chart', text: `Weight ${task.weight}` });
   if (hiddenSubtaskCount) items.push({ icon: 'list', text: formatCount(hiddenSubtaskCount, 'subtask') });
-  if (showsArea) items.push({ icon: area.icon, text: area.name, spokenPrefix: 'in' });
-  if (parentTitle) items.push({ icon: 'corner-down-right', text: parentTitle, spokenPrefix: 'part of' });
+  if (showsArea) items.push({ icon: area.icon, text: area.name });
+  if (parentTitle)
+    items.push({ icon: 'corner-down-right', text: parentTitle, hint: `Part of ${parentTitle}` });
   return items;
 }
 
@@ -56,11 +57,15 @@ function getPlanItems(task: Task, context: MetadataContext): MetadataItem[] {
   }
   if (dueTime !== null) items.push({ icon: 'clock', text: formatClockTime(dueTime, uses24HourClock) });
   if (reminderOffsetMin !== null) items.push(getReminderItem(reminderOffsetMin, hasReminderWarning));
-  if (repeatRule) items.push({ icon: 'repeat', text: formatRepeatRule(repeatRule), spokenPrefix: 'repeats' });
+  if (repeatRule) {
+    const text = formatRepeatRule(repeatRule);
+    items.push({ icon: 'repeat', text, hint: `Repeats ${text}` });
+  }
   if (carryCount > 0) items.push({ icon: 'corner-up-right', text: `Carried ${carryCount}×` });
   if (priority !== 'none') {
     const tone = priority === 'high' ? 'danger' : 'secondary';
-    items.push({ icon: 'flag', text: PRIORITY_LABELS[priority], spokenPrefix: 'priority', tone });
+    const text = PRIORITY_LABELS[priority];
+    items.push({ icon: 'flag', text, hint: `${text} priority`, tone });
   }
   return items;
 }
@@ -72,9 +77,7 @@ function getDateTone(task: Task, today: IsoDate): Tone {
 
 function getReminderItem(offsetMin: number, hasWarning: boolean): MetadataItem {
   if (hasWarning) return { icon: 'bell-off', text: 'Reminder off', tone: 'warning' };
-  return {
-    icon: 'bell',
-    text: offsetMin === 0 ? 'On time' : formatMinutes(offsetMin),
-    spokenPrefix: 'reminder',
-  };
+  if (offsetMin === 0) return { icon: 'bell', text: 'On time', hint: 'Reminder on time' };
+  const text = formatMinutes(offsetMin);
+  return { icon: 'bell', text, hint: `Reminder ${text} before` };
 }

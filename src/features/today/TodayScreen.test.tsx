@@ -43,6 +43,18 @@ it('marks a reminder that cannot arrive because notifications are denied', async
   expect(screen.getByText('Reminder off')).toBeOnTheScreen();
 });
 
+it('names a row by its visible text', async () => {
+  await renderToday({ priority: 'high', weight: 3 });
+
+  expect(screen.getByRole('button', { name: 'Pay rent, High, Weight 3' })).toBeOnTheScreen();
+});
+
+it('explains the icons of a row in its hint', async () => {
+  await renderToday({ priority: 'high' });
+
+  expect(screen.getByHintText('High priority')).toBeOnTheScreen();
+});
+
 describe('ticking a task', () => {
   it('shows the tick before the write has finished', async () => {
     const { context } = await renderToday();
