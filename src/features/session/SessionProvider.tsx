@@ -9,6 +9,12 @@ import { SessionContext } from './useSession';
 /** The database is local and changes only through commits, so a result stays fresh until the next one. */
 const QUERY_OPTIONS = { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false } as const;
 
+/** Cancels first, because a read that began before the commit would store its result as fresh. */
+async function refreshQueries(queryClient: QueryClient): Promise<void> {
+  await queryClient.cancelQueries();
+  await queryClient.invalidateQueries();
+}
+
 interface SessionProviderProps {
   context: ServiceContext;
   children: ReactNode;
@@ -21,7 +27,7 @@ export function SessionProvider({ context, children }: SessionProviderProps): Re
   useEffect(
     () =>
       context.session.subscribe((state, previousState) => {
-        if (state.commitCount !== previousState.commitCount) void queryClient.invalidateQueries();
+        if (state.commitCount !== previousState.commitCount) void refreshQueries(queryClient);
       }),
     [context, queryClient],
   );
