@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../../ui/primitives/Icon';
@@ -9,7 +9,9 @@ import { TaskRow, type TaskRowProps } from './TaskRow';
 import { useCarryTask } from './useCarryTask';
 
 /** A `TaskRow` on a card that carries its task when swiped left. */
-export function SwipeableTaskRow(props: Omit<TaskRowProps, 'actions'>): ReactElement {
+export const SwipeableTaskRow = memo(function SwipeableTaskRow(
+  props: Omit<TaskRowProps, 'actions'>,
+): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const carryAction = useCarryTask(props.task);
@@ -38,7 +40,7 @@ export function SwipeableTaskRow(props: Omit<TaskRowProps, 'actions'>): ReactEle
       <TaskRow {...props} actions={carryAction ? [carryAction] : undefined} />
     </ReanimatedSwipeable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colours }) => ({
   foreground: { backgroundColor: colours.surface },
