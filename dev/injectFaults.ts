@@ -1,6 +1,7 @@
 import type { SqlConnection, SqlValue } from '../src/platform/Database';
 import type { Dependencies } from '../src/platform/Dependencies';
 import type { Recognizer } from '../src/platform/Recognizer';
+import { generateRecognizedLines } from './sample-data/generateRecognizedLines';
 import type { DevSettings, DevSettingsStore } from './settings/DevSettings';
 
 function waitForSettingsChange(settings: DevSettingsStore): Promise<void> {
@@ -39,6 +40,8 @@ function wrapRecognizer(recognizer: Recognizer, settings: DevSettingsStore): Rec
       switch (settings.getState().recognizer) {
         case 'real':
           return recognizer.recognizeLines(imageUri);
+        case '100-lines':
+          return generateRecognizedLines(100);
         case 'no-text':
           return [];
         case 'throws':

@@ -1,25 +1,14 @@
 import { PRIORITIES } from '../../src/domain/tasks/Task';
+import { generateTitle } from './generateTitle';
 import { SAMPLE_PLAN, type SampleArea, type SampleTask } from './samplePlan';
 
 const TODAY_TASK_COUNT = 30;
 const OPEN_TASK_COUNT = 300;
 const UPCOMING_DAY_COUNT = 45;
+const OVERDUE_DAY_COUNT = 60;
 /** At this rate 50,000 tasks span ten years. */
 const HISTORY_TASKS_PER_DAY = 14;
 const SAMPLE_HISTORY_TASK_COUNT = 15;
-
-const VERBS = ['Review', 'Order', 'Update', 'Sort out', 'Check', 'Plan', 'Finish'];
-const NOUNS = [
-  'invoice',
-  'timetable',
-  'garden bed',
-  'slide deck',
-  'bike parts',
-  'reading list',
-  'café menu',
-  'report',
-  'gift',
-];
 
 /** Returns the sample plan with a short history. */
 export function generateSamplePlan(): SampleArea[] {
@@ -43,9 +32,15 @@ export function generateLargePlan(taskCount: number): SampleArea[] {
   return distributeTasks(emptyAreas, tasks.reverse());
 }
 
+/** Returns `plan` with `overdueCount` more open tasks in its first area, all due before today. */
+export function addOverdueTasks(plan: SampleArea[], overdueCount: number): SampleArea[] {
+  const tasks = generateTasks(overdueCount, (index) => ({ dayOffset: -1 - (index % OVERDUE_DAY_COUNT) }));
+  return [...distributeTasks(plan.slice(0, 1), tasks), ...plan.slice(1)];
+}
+
 function generateTasks(length: number, getFields: (index: number) => Partial<SampleTask>): SampleTask[] {
   return Array.from({ length }, (_, index) => ({
-    title: [VERBS[index % VERBS.length], NOUNS[index % NOUNS.length], index + 1].join(' '),
+    title: generateTitle(index),
     notes: index % 10 === 0 ? 'Ask for the latest version first, then compare it with last month’s.' : null,
     priority: PRIORITIES[index % 7] ?? 'none',
     ...getFields(index),

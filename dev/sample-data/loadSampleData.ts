@@ -20,15 +20,22 @@ import type { SiblingGroup } from '../../src/repositories/tasks/taskTreeReposito
 import { updateRewards } from '../../src/services/rewards/updateRewards';
 import { SORT_INDEX_STEP } from '../../src/services/tasks/taskPlacement';
 import type { WriteScope } from '../../src/services/write/WriteScope';
-import { generateLargePlan, generateSamplePlan } from './generatePlan';
+import { addOverdueTasks, generateLargePlan, generateSamplePlan } from './generatePlan';
 import type { SampleArea, SampleTask } from './samplePlan';
 
 type SampleDependencies = Pick<Dependencies, 'clock' | 'createUuid' | 'openSqlConnection'>;
 
-/** Replaces the database rows with the sample plan, or with `taskCount` generated tasks. */
+export interface SampleDataRequest {
+  /** The number of generated tasks to load instead of the sample plan. */
+  taskCount?: number;
+  /** The number of overdue tasks to add to the first area. */
+  overdueCount?: number;
+}
+
+/** Replaces the database rows with the requested sample data. */
 export async function loadSampleData(
   { clock, createUuid, openSqlConnection }: SampleDependencies,
-  { taskCount }: { taskCount?: number },
+  { taskCount, overdueCount = 0 }: SampleDataRequest,
 ): Promise<void> {
   const plan = taskCount === undefined ? generateSamplePlan() : generateLargePlan(taskCount);
   const now = clock.getNow();
@@ -42,7 +49,7 @@ export async function loadSampleData(
   await prepareDatabase(database);
   await database.runTransaction(async (executor) => {
     await deleteAllRows(executor);
-    await insertPlan({ ...time, executor, createUuid, isPro: false }, plan);
+    await insertPlan({ ...time, executor, createUuid, isPro: false }, addOverdueTasks(plan, overdueCount));
   });
   await database.close();
 }

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand';
 import type { PermissionState } from '../../src/platform/PermissionState';
+import type { SampleDataRequest } from '../sample-data/loadSampleData';
 import { SAMPLE_PAGE_IDS } from '../sample-pages/samplePages';
 
 const PERMISSION_STATES = [
@@ -17,7 +18,7 @@ export const SETTING_OPTIONS = {
   notificationPermission: PERMISSION_STATES,
   exactAlarmPermission: ['granted', 'denied'],
   cameraPage: SAMPLE_PAGE_IDS,
-  recognizer: ['real', 'no-text', 'throws', 'hangs'],
+  recognizer: ['real', '100-lines', 'no-text', 'throws', 'hangs'],
   storage: ['working', 'writes-fail', 'reads-fail', 'reads-hang', 'open-fails'],
   panel: ['visible', 'hidden'],
 } as const;
@@ -32,7 +33,7 @@ export interface DevSettings extends ChoiceSettings {
   /** The plan that renews while `billing` is `active`. */
   planId: string;
   /** Sample data to load at the next launch, before `App` opens the database. */
-  sampleDataRequest: { taskCount?: number } | null;
+  sampleDataRequest: SampleDataRequest | null;
 }
 
 export const DEFAULT_DEV_SETTINGS: DevSettings = {

@@ -16,6 +16,12 @@ it('requests sample data with the given taskCount', () => {
   });
 });
 
+it('requests sample data with the given overdueCount', () => {
+  expect(parseUrlSettings('?overdueCount=1000', SYSTEM_TIME)).toEqual({
+    sampleDataRequest: { overdueCount: 1000 },
+  });
+});
+
 it.each([
   ['billing', 'pro'],
   ['now', 'tomorrow'],

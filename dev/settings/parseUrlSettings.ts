@@ -2,6 +2,8 @@ import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 import { type DevSettings, SETTING_OPTIONS } from './DevSettings';
 
+const COUNT_SCHEMA = v.pipe(v.string(), v.digits(), v.transform(Number));
+
 const URL_SETTINGS_SCHEMA = v.partial(
   v.strictObject(
     {
@@ -20,7 +22,8 @@ const URL_SETTINGS_SCHEMA = v.partial(
         v.date('Expected an ISO 8601 time such as 2027-05-11T09:00'),
       ),
       sample: v.literal('1'),
-      taskCount: v.pipe(v.string(), v.digits(), v.transform(Number)),
+      taskCount: COUNT_SCHEMA,
+      overdueCount: COUNT_SCHEMA,
     },
     'Unknown parameter',
   ),
@@ -31,9 +34,11 @@ export function parseUrlSettings(query: string, systemTime: Date): Partial<DevSe
   const result = v.safeParse(URL_SETTINGS_SCHEMA, Object.fromEntries(new URLSearchParams(query)));
   if (!result.success) throw new Error(`Invalid URL settings:\n${v.summarize(result.issues)}`);
 
-  const { now, sample, taskCount, ...choices } = result.output;
+  const { now, sample, taskCount, overdueCount, ...choices } = result.output;
   const changes: Partial<DevSettings> = choices;
   if (now) changes.clockOffsetMs = now.getTime() - systemTime.getTime();
-  if (sample || taskCount !== undefined) changes.sampleDataRequest = { taskCount };
+  if (sample || taskCount !== undefined || overdueCount !== undefined) {
+    changes.sampleDataRequest = { taskCount, overdueCount };
+  }
   return changes;
 }

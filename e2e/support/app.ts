@@ -9,6 +9,7 @@ export interface AppSettings extends Partial<Pick<DevSettings, ChoiceSettingName
   now?: string;
   sample?: 1;
   taskCount?: number;
+  overdueCount?: number;
 }
 
 const DEFAULT_SETTINGS: AppSettings = { now: '2027-05-11T09:00', panel: 'hidden' };
@@ -26,7 +27,7 @@ export async function openApp(page: Page, settings: AppSettings = {}): Promise<v
 /** Changes `settings` in the running app, which then receives a `foreground` event. */
 export async function changeSettings(
   page: Page,
-  settings: Omit<AppSettings, 'sample' | 'taskCount'>,
+  settings: Omit<AppSettings, 'sample' | 'taskCount' | 'overdueCount'>,
 ): Promise<void> {
   await page.evaluate((query) => window.applyDevSettings(query), toQuery(settings));
 }
