@@ -6,21 +6,15 @@ import type { TaskRowItem } from './buildTaskRowItems';
 import type { MetadataOptions } from './getMetadataItems';
 import { SwipeableTaskRow } from './SwipeableTaskRow';
 
-interface GroupedTaskRowProps extends Pick<MetadataOptions, 'impliedDate' | 'showsArea'> {
+interface GroupedTaskRowProps extends Pick<MetadataOptions, 'impliedDate' | 'showsArea' | 'notesExcerpt'> {
   item: TaskRowItem;
 }
 
-export function GroupedTaskRow({ item, impliedDate, showsArea }: GroupedTaskRowProps): ReactElement {
+export function GroupedTaskRow({ item, ...options }: GroupedTaskRowProps): ReactElement {
   const { task, area, isFirst, isLast } = item;
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast} style={styles.row}>
-      <SwipeableTaskRow
-        task={task}
-        area={area}
-        parentTitle={task.parentTitle}
-        impliedDate={impliedDate}
-        showsArea={showsArea}
-      />
+      <SwipeableTaskRow task={task} area={area} parentTitle={task.parentTitle} {...options} />
     </GroupedRow>
   );
 }

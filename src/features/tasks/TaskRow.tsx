@@ -56,6 +56,11 @@ export function TaskRow({
   const isClosed = isDone || task.status === 'cancelled';
   const items = getMetadataItems(task, { ...options, area, today, uses24HourClock, hasReminderWarning });
 
+  function openTask(): void {
+    // The second tap of a double tap arrives after this screen has lost focus.
+    if (navigation.isFocused()) navigation.push('TaskDetail', { taskId: task.id });
+  }
+
   return (
     <View style={[styles.row, { paddingLeft: spacing.xs + indent }]}>
       {!isClosed && task.priority !== 'none' && (
@@ -71,7 +76,7 @@ export function TaskRow({
         label={[task.title, ...items.map(({ text }) => text)].join(', ')}
         accessibilityHint={items.flatMap(({ hint }) => hint ?? []).join(', ')}
         feedback="highlight"
-        onPress={() => navigation.push('TaskDetail', { taskId: task.id })}
+        onPress={openTask}
         accessibilityActions={actions?.map(({ label }) => ({ name: label, label }))}
         onAccessibilityAction={({ nativeEvent }) =>
           actions?.find(({ label }) => label === nativeEvent.actionName)?.onPress()

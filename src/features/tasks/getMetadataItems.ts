@@ -23,6 +23,7 @@ export interface MetadataOptions {
   parentTitle?: string | null;
   showsArea?: boolean;
   hiddenSubtaskCount?: number;
+  notesExcerpt?: string | null;
 }
 
 interface MetadataContext extends MetadataOptions {
@@ -33,7 +34,7 @@ interface MetadataContext extends MetadataOptions {
 }
 
 export function getMetadataItems(task: Task, context: MetadataContext): MetadataItem[] {
-  const { area, showsArea, parentTitle, hiddenSubtaskCount } = context;
+  const { area, showsArea, parentTitle, hiddenSubtaskCount, notesExcerpt } = context;
   const items = task.status === 'open' ? getPlanItems(task, context) : [];
   if (task.status === 'cancelled') items.push({ icon: 'slash', text: 'Cancelled' });
   if (task.weight > MIN_WEIGHT) items.push({ icon: 'bar-chart', text: `Weight ${task.weight}` });
@@ -41,6 +42,7 @@ export function getMetadataItems(task: Task, context: MetadataContext): Metadata
   if (showsArea) items.push({ icon: area.icon, text: area.name });
   if (parentTitle)
     items.push({ icon: 'corner-down-right', text: parentTitle, hint: `Part of ${parentTitle}` });
+  if (notesExcerpt) items.push({ icon: 'align-left', text: notesExcerpt, hint: 'Found in the notes' });
   return items;
 }
 
