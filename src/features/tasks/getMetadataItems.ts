@@ -35,8 +35,7 @@ interface MetadataContext extends MetadataOptions {
 
 export function getMetadataItems(task: Task, context: MetadataContext): MetadataItem[] {
   const { area, showsArea, parentTitle, hiddenSubtaskCount, notesExcerpt } = context;
-  const items = task.status === 'open' ? getPlanItems(task, context) : [];
-  if (task.status === 'cancelled') items.push({ icon: 'slash', text: 'Cancelled' });
+  const items = task.status === 'open' ? getPlanItems(task, context) : getClosedItems(task, context);
   if (task.weight > MIN_WEIGHT) items.push({ icon: 'bar-chart', text: `Weight ${task.weight}` });
   if (hiddenSubtaskCount) items.push({ icon: 'list', text: formatCount(hiddenSubtaskCount, 'subtask') });
   if (showsArea) items.push({ icon: area.icon, text: area.name });
@@ -70,6 +69,18 @@ function getPlanItems(task: Task, context: MetadataContext): MetadataItem[] {
     items.push({ icon: 'flag', text, hint: `${text} priority`, tone });
   }
   return items;
+}
+
+/** The date tells the finished occurrences of a repeating task apart. */
+function getClosedItems(
+  { status, completedDate, nextOccurrenceId }: Task,
+  { today }: MetadataContext,
+): MetadataItem[] {
+  if (status === 'cancelled')
+    return [{ icon: 'slash', text: nextOccurrenceId === null ? 'Cancelled' : 'Skipped' }];
+  if (completedDate === null || completedDate === today) return [];
+  const text = formatRelativeDate(completedDate, today);
+  return [{ icon: 'check', text, hint: `Completed ${text}` }];
 }
 
 function getDateTone(task: Task, today: IsoDate): Tone {
