@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { addLongestTask } from '../support/addLongestTask';
 import { type AppSettings, changeSettings, openApp } from '../support/app';
 import { defineScreenState } from '../support/defineScreenState';
 import { startTouch } from '../support/gestures';
@@ -41,6 +42,11 @@ defineScreenState('Momentum sheet', async (page) => {
   await openToday(page);
   await page.getByRole('button', { name: /^\d+ Momentum/ }).tap();
   await expect(page.getByRole('button', { name: 'Unlock your history' })).toBeVisible();
+});
+
+defineScreenState('longest text', async (page) => {
+  await openToday(page);
+  await addLongestTask(page);
 });
 
 defineScreenState('error', async (page) => {
