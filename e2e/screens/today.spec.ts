@@ -49,6 +49,20 @@ defineScreenState('longest text', async (page) => {
   await addLongestTask(page);
 });
 
+defineScreenState('loading', async (page) => {
+  await openApp(page);
+  // Onboarding needs working reads, so they hang only once the tabs have mounted.
+  await page.evaluate(() => {
+    new MutationObserver((_, observer) => {
+      if (!document.querySelector('[role="tablist"]')) return;
+      observer.disconnect();
+      window.applyDevSettings('storage=reads-hang');
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await finishOnboarding(page);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
 defineScreenState('error', async (page) => {
   await openToday(page);
   await changeSettings(page, { storage: 'reads-fail', now: '2027-05-12T09:00' });
