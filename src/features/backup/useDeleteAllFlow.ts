@@ -18,7 +18,7 @@ export function useDeleteAllFlow(): (context: ServiceContext) => Promise<void> {
         { label: 'Export first', value: true, variant: 'primary' },
         { label: 'Keep my data', value: null },
         // Last, so that a double tap reaches Cancel in the next dialog, not its delete button.
-        { label: 'Delete without exporting', value: false, variant: 'text' },
+        { label: 'Delete without exporting', value: false, variant: 'text', tone: 'danger' },
       ],
     });
     if (shouldExport === null) return false;

@@ -1,6 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { ButtonVariant } from '../primitives/Button';
+import type { Tone } from '../theme/Theme';
 
 interface OpenSheet {
   id: string;
@@ -11,7 +12,7 @@ export interface OpenDialog {
   title: string;
   message?: string;
   content?: ReactNode;
-  buttons: readonly { label: string; variant: ButtonVariant; onPress: () => void }[];
+  buttons: readonly { label: string; variant: ButtonVariant; tone?: Tone; onPress: () => void }[];
   requestClose: () => void;
 }
 

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import type { ButtonVariant } from '../primitives/Button';
+import type { Tone } from '../theme/Theme';
 import { useOverlayStore, type OpenDialog, type OverlayStore } from './overlayStore';
 
 interface DialogText {
@@ -12,7 +13,7 @@ interface DialogText {
 
 interface DialogOptions<Value> extends DialogText {
   /** Drawn from top to bottom. `variant` defaults to `secondary`. */
-  actions: readonly { label: string; value: Value; variant?: ButtonVariant }[];
+  actions: readonly { label: string; value: Value; variant?: ButtonVariant; tone?: Tone }[];
 }
 
 interface ConfirmationOptions extends DialogText {
@@ -41,9 +42,10 @@ function createDialogControls(store: OverlayStore): DialogControls {
         store.setState({ dialog: null });
         resolve(value);
       }
-      const buttons = actions.map(({ label, value, variant = 'secondary' }) => ({
+      const buttons = actions.map(({ label, value, variant = 'secondary', tone }) => ({
         label,
         variant,
+        tone,
         onPress: () => closeDialog(value),
       }));
       store.setState({ dialog: { ...text, buttons, requestClose: () => closeDialog(null) } });
