@@ -4,6 +4,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import type { EquippedCosmetics } from '../../domain/cosmetics/Cosmetic';
 import { Avatar } from '../../ui/illustrations/avatar/Avatar';
 import { Landscape } from '../../ui/illustrations/landscape/Landscape';
+import { LANDSCAPE_FOREGROUNDS } from '../../ui/illustrations/landscape/landscapePalette';
 import { IconButton } from '../../ui/primitives/IconButton';
 import { spacing } from '../../ui/theme/spacing';
 import { useTheme } from '../../ui/theme/useTheme';
@@ -11,11 +12,6 @@ import { useTheme } from '../../ui/theme/useTheme';
 /** `height` is measured from the top safe-area inset. */
 const REGULAR_SIZES = { height: 164, avatarSize: 124 };
 const COMPACT_SIZES = { height: 100, avatarSize: 76 };
-
-const SCENES_BY_SCHEME = {
-  light: { timeOfDay: 'morning', buttonVariant: 'overLightScene' },
-  dark: { timeOfDay: 'evening', buttonVariant: 'overDarkScene' },
-} as const;
 
 const PREMIUM_COSMETICS: EquippedCosmetics = { hat: 'hat-crown' };
 
@@ -26,7 +22,7 @@ interface PaywallHeaderProps {
 
 export function PaywallHeader({ isCompact, onClose }: PaywallHeaderProps): ReactElement {
   const { scheme, colours } = useTheme();
-  const { timeOfDay, buttonVariant } = SCENES_BY_SCHEME[scheme];
+  const timeOfDay = scheme === 'dark' ? 'evening' : 'morning';
   const { top } = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
   const { height, avatarSize } = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
@@ -44,7 +40,7 @@ export function PaywallHeader({ isCompact, onClose }: PaywallHeaderProps): React
       <IconButton
         icon="x"
         label="Close"
-        variant={buttonVariant}
+        variant={LANDSCAPE_FOREGROUNDS[timeOfDay].buttonVariant}
         onPress={onClose}
         style={[styles.closeButton, { top: top + spacing.sm }]}
       />

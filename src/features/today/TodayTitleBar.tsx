@@ -45,9 +45,8 @@ export function TodayTitleBar({ today, timeOfDay }: TodayTitleBarProps): ReactEl
           key={routeName}
           icon={icon}
           label={routeName}
-          colour={foreground.buttonIcon}
+          variant={foreground.buttonVariant}
           onPress={() => navigation.navigate(routeName)}
-          style={{ backgroundColor: foreground.buttonBackground }}
         />
       ))}
     </View>

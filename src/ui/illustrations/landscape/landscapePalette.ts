@@ -18,8 +18,8 @@ export interface LandscapeColours {
 /** Colours for content drawn over the sky, with a contrast of at least 4.5:1 above the mountains. */
 interface LandscapeForeground {
   text: string;
-  buttonBackground: string;
-  buttonIcon: string;
+  /** The `variant` prop of `IconButton`. */
+  buttonVariant: 'overLightScene' | 'overDarkScene';
   /** The `style` prop of expo-status-bar. */
   statusBarStyle: 'light' | 'dark';
 }
@@ -76,19 +76,17 @@ export const LANDSCAPE_PALETTE: Record<TimeOfDay, LandscapeColours> = {
 };
 
 // Scene colours are identical in both schemes.
-const { onLightScene, lightSceneControl, onDarkScene, darkSceneControl } = COLOURS.light;
+const { onLightScene, onDarkScene } = COLOURS.light;
 
 const LIGHT_SKY_FOREGROUND: LandscapeForeground = {
   text: onLightScene,
-  buttonBackground: lightSceneControl,
-  buttonIcon: onLightScene,
+  buttonVariant: 'overLightScene',
   statusBarStyle: 'dark',
 };
 
 const DARK_SKY_FOREGROUND: LandscapeForeground = {
   text: onDarkScene,
-  buttonBackground: darkSceneControl,
-  buttonIcon: onDarkScene,
+  buttonVariant: 'overDarkScene',
   statusBarStyle: 'light',
 };
 
