@@ -41,7 +41,8 @@ function wrapRecognizer(recognizer: Recognizer, settings: DevSettingsStore): Rec
         case 'real':
           return recognizer.recognizeLines(imageUri);
         case '100-lines':
-          return generateRecognizedLines(100);
+          // Review keeps the first 100 and reports the rest.
+          return generateRecognizedLines(104);
         case 'no-text':
           return [];
         case 'throws':
