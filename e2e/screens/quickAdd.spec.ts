@@ -53,6 +53,15 @@ defineScreenState('failed save', async (page) => {
   await expect(page.getByText(/could not be saved/)).toBeVisible();
 });
 
+defineScreenState('failed save behind the next title', async (page) => {
+  await openQuickAdd(page, 'Call dentist');
+  await changeSettings(page, { storage: 'reads-hang' });
+  await page.keyboard.press('Enter');
+  await page.getByLabel('Task title').fill('Buy stamps');
+  await changeSettings(page, { storage: 'writes-fail' });
+  await expect(page.getByText('“Call dentist” was not added')).toBeVisible();
+});
+
 defineScreenState('discard dialog', async (page) => {
   await openQuickAdd(page, 'Call dentist');
   await page.getByRole('button', { name: 'Dismiss' }).tap();

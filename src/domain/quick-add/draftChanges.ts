@@ -23,9 +23,8 @@ export function createNextDraft({ defaults, choices, parentId }: QuickAddDraft):
   });
 }
 
-/** Returns `unsavedDraft` followed by the text that was typed while its save was pending. */
-export function restoreDraft(unsavedDraft: QuickAddDraft, { text }: QuickAddDraft): QuickAddDraft {
-  return text === '' ? unsavedDraft : { ...unsavedDraft, text: `${unsavedDraft.text} ${text}` };
+export function hasDraftText({ text }: QuickAddDraft): boolean {
+  return text.trim() !== '';
 }
 
 /** Applies a picker's `value`. Null clears the field. `matches` are those of the resolved `draft`. */

@@ -1,4 +1,4 @@
-import { chooseValue, createDraft, createNextDraft, removeChip, restoreDraft } from './draftChanges';
+import { chooseValue, createDraft, createNextDraft, removeChip } from './draftChanges';
 import type { QuickAddChoices, QuickAddDefaults, QuickAddDraft } from './QuickAddDraft';
 import type { QuickAddField } from './QuickAddResult';
 import { resolveDraft } from './resolveDraft';
@@ -151,9 +151,5 @@ describe('the next task', () => {
   it('does not keep the chosen priority', () => {
     const draft = createNextDraft(applyChoice(buildDraft('Buy milk'), 'priority', 'high'));
     expect(getTask(draft).priority).toBe('none');
-  });
-
-  it('keeps its text when the previous draft is restored after a failed save', () => {
-    expect(restoreDraft(buildDraft('Buy milk'), buildDraft('Call')).text).toBe('Buy milk Call');
   });
 });

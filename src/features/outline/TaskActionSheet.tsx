@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { MAX_OUTLINE_LEVELS, OUTLINE_DEPTH_MESSAGE } from '../../domain/outline/outline';
+import { canHaveChildren } from '../../domain/outline/canHaveChildren';
+import { OUTLINE_DEPTH_MESSAGE } from '../../domain/outline/outline';
 import { ActionSheet } from '../../ui/overlays/ActionSheet';
 import { useQuickAdd } from '../quick-add';
 import { useDeleteTask } from '../tasks';
@@ -24,7 +25,7 @@ export function TaskActionSheet({
   const { openQuickAdd } = useQuickAdd();
   const rowActions = useRowActions(item, setExpansion);
   const deleteTask = useDeleteTask();
-  const isAtLastLevel = depth + 1 === MAX_OUTLINE_LEVELS;
+  const isAtLastLevel = !canHaveChildren(depth);
 
   function addSubtask(): void {
     setExpansion({ taskId: task.id, isExpanded: true });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { isAreaActive } from '../../domain/areas/areaChanges';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { QueryFallback } from '../session';
 import { useAreas } from '../tasks';
@@ -24,7 +25,7 @@ function QuickAddHost(): ReactElement | null {
   if (defaults === null) return null;
 
   const sheetProps = { title: 'Quick Add', onClose: () => store.setState({ sheetDefaults: null }) };
-  const fallbackArea = areas.find((area) => area.archivedAt === null);
+  const fallbackArea = areas.find(isAreaActive);
   if (!fallbackArea) {
     return (
       <Sheet {...sheetProps} isOpen>

@@ -6,6 +6,7 @@ import {
   type TestContext,
 } from '../../../tests/helpers/createTestContext';
 import {
+  advanceTimers,
   enterText,
   pressButton,
   pressControl,
@@ -29,6 +30,14 @@ async function openQuickAdd(text: string) {
 
 function getTitleInput() {
   return screen.getByLabelText('Task title');
+}
+
+async function runDuringSave(action: () => Promise<void>) {
+  const resumeStatements = context.sqlConnection.pauseStatements();
+  await pressButton('Add task');
+  await action();
+  resumeStatements();
+  await waitForIdle();
 }
 
 it('adds a task with the defaults of Today on the return key', async () => {
@@ -103,6 +112,64 @@ it('accepts further tasks and text while a save is pending', async () => {
 
   expect(await listStoredTasks(context)).toMatchObject([{ title: 'Buy milk' }, { title: 'Buy eggs' }]);
   expect(getTitleInput()).toHaveDisplayValue('Buy br');
+});
+
+describe('a save that fails after the next title was started', () => {
+  beforeEach(async () => {
+    await openQuickAdd('Buy milk tomorrow');
+    context.sqlConnection.failWrites();
+    await runDuringSave(() => enterText('Task title', 'Call'));
+  });
+
+  it('leaves the next title unchanged', () => {
+    expect(getTitleInput()).toHaveDisplayValue('Call');
+  });
+
+  it('adds the task once with its details on a double tap of Try again', async () => {
+    context.sqlConnection.stopFailing();
+
+    await pressTwice(context, screen.getByRole('button', { name: 'Try again' }));
+
+    expect(await listStoredTasks(context)).toMatchObject([{ title: 'Buy milk', dueDate: '2027-05-12' }]);
+  });
+
+  it('counts both tasks when the sheet is closed', async () => {
+    await pressButton('Dismiss');
+
+    expect(screen.getByText('Discard 2 tasks?')).toBeOnTheScreen();
+  });
+});
+
+describe('closing during a save', () => {
+  it('closes once the save has succeeded', async () => {
+    await openQuickAdd('Buy milk');
+
+    await runDuringSave(() => pressButton('Dismiss'));
+    await advanceTimers(1000);
+
+    expect(screen.getByRole('checkbox', { name: 'Buy milk' })).toBeOnTheScreen();
+  });
+
+  it('stays open with the title when the save fails', async () => {
+    await openQuickAdd('Buy milk');
+    context.sqlConnection.failWrites();
+
+    await runDuringSave(() => pressButton('Dismiss'));
+
+    expect(getTitleInput()).toHaveDisplayValue('Buy milk');
+  });
+});
+
+it('nests the next task under the one just added', async () => {
+  await openQuickAdd('Workout #fitness');
+  await pressButton('Add task');
+
+  await pressButton('Add a subtask to Workout');
+  await enterText('Task title', 'Squats');
+  await pressButton('Add task');
+
+  const [parent, child] = await listStoredTasks(context);
+  expect(child).toMatchObject({ parentId: parent?.id, areaId: FITNESS_AREA_ID, dueDate: null });
 });
 
 it('keeps the text when closing is not confirmed', async () => {

@@ -1,28 +1,20 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { removeChip } from '../../domain/quick-add/draftChanges';
+import { createDraft, removeChip } from '../../domain/quick-add/draftChanges';
+import type { Task } from '../../domain/tasks/Task';
 import { Sheet } from '../../ui/overlays/Sheet';
-import { useDialog } from '../../ui/overlays/useDialog';
 import { Button } from '../../ui/primitives/Button';
-import { Chip } from '../../ui/primitives/Chip';
 import { FieldError } from '../../ui/primitives/FieldError';
 import { spacing } from '../../ui/theme/spacing';
-import { useTheme } from '../../ui/theme/useTheme';
-import { ReminderNotice } from '../pickers';
+import { AreaChip, ReminderNotice } from '../pickers';
 import { AddedConfirmation } from './AddedConfirmation';
+import { FailedSaveBanner } from './FailedSaveBanner';
 import { QuickAddChips } from './QuickAddChips';
 import { QuickAddInput, type TextInputHandle } from './QuickAddInput';
 import { QuickAddPickers, type PickerName } from './QuickAddPickers';
+import { useCloseConfirmation } from './useCloseConfirmation';
 import { useQuickAddDraft, type DraftOptions } from './useQuickAddDraft';
 import { useQuickAddSubmission } from './useQuickAddSubmission';
-
-const DISCARD_CONFIRMATION = {
-  title: 'Discard this task?',
-  message: 'It has not been added yet.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
 
 interface QuickAddSheetProps extends DraftOptions {
   title: string;
@@ -30,47 +22,40 @@ interface QuickAddSheetProps extends DraftOptions {
 }
 
 export function QuickAddSheet({ title, onClose, ...draftOptions }: QuickAddSheetProps): ReactElement {
-  const { areaColours } = useTheme();
-  const { showConfirmation } = useDialog();
   const draft = useQuickAddDraft(draftOptions);
-  const { submitDraft, titleError, addedTask } = useQuickAddSubmission(draft);
+  const submission = useQuickAddSubmission(draft);
   const [openPicker, setOpenPicker] = useState<PickerName | null>(null);
   const inputRef = useRef<TextInputHandle>(null);
-  const { store, task, matches, area, hasText } = draft;
+  const focusInput = (): void => inputRef.current?.focus();
+  const confirmClose = useCloseConfirmation(draft, submission, focusInput);
+  const { store, task, matches, area } = draft;
+  const { submitDraft, titleError, addedTask, failedSaves, resolveFailedSave } = submission;
 
   function closePicker(): void {
     setOpenPicker(null);
-    inputRef.current?.focus();
+    focusInput();
   }
 
   function removeValue(name: PickerName): void {
     store.setState((current) =>
       name === 'parent' ? { parentId: null } : removeChip(current, matches, name),
     );
-    inputRef.current?.focus();
+    focusInput();
+  }
+
+  function startSubtask({ id, areaId }: Task): void {
+    store.setState(({ text }) => ({ ...createDraft({ areaId, parentId: id }), text }));
+    focusInput();
   }
 
   function submitTask(): void {
     submitDraft();
-    inputRef.current?.focus();
-  }
-
-  async function confirmDiscard(): Promise<boolean> {
-    const isConfirmed = await showConfirmation(DISCARD_CONFIRMATION);
-    if (!isConfirmed) inputRef.current?.focus();
-    return isConfirmed;
+    focusInput();
   }
 
   const footer = (
     <View style={styles.footer}>
-      <Chip
-        label={area.name}
-        aria-label={`Area, ${area.name}`}
-        icon={area.icon}
-        iconColour={areaColours[area.colour].foreground}
-        hasDropdown
-        onPress={() => setOpenPicker('area')}
-      />
+      <AreaChip area={area} onPress={() => setOpenPicker('area')} />
       <Button label="Add" aria-label="Add task" size="medium" onPress={submitTask} />
     </View>
   );
@@ -83,10 +68,23 @@ export function QuickAddSheet({ title, onClose, ...draftOptions }: QuickAddSheet
         hasHeader={false}
         footer={footer}
         onClose={onClose}
-        confirmClose={hasText ? confirmDiscard : undefined}
+        confirmClose={confirmClose}
       >
         <View style={styles.form}>
-          {addedTask && <AddedConfirmation key={addedTask.id} task={addedTask} />}
+          {addedTask && (
+            <AddedConfirmation
+              key={addedTask.id}
+              task={addedTask}
+              onAddSubtask={task.parentId === addedTask.id ? undefined : () => startSubtask(addedTask)}
+            />
+          )}
+          {failedSaves.map(({ id, input }) => (
+            <FailedSaveBanner
+              key={id}
+              input={input}
+              onAdded={(savedTask) => resolveFailedSave(id, savedTask)}
+            />
+          ))}
           <QuickAddInput ref={inputRef} store={store} matches={matches} onSubmit={submitTask} />
           {titleError !== null && <FieldError message={titleError} />}
           <QuickAddChips draft={draft} onOpen={setOpenPicker} onRemove={removeValue} />

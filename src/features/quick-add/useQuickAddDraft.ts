@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Area } from '../../domain/areas/Area';
-import { createDraft } from '../../domain/quick-add/draftChanges';
+import { isAreaActive } from '../../domain/areas/areaChanges';
+import { createDraft, hasDraftText } from '../../domain/quick-add/draftChanges';
 import type { QuickAddDefaults, QuickAddDraft } from '../../domain/quick-add/QuickAddDraft';
 import { resolveDraft, type DraftTask, type ResolvedDraft } from '../../domain/quick-add/resolveDraft';
 import { useDefaultReminderOffset } from '../pickers';
-import { useDraftRegistration, useServiceContext, useSession } from '../session';
-import { useParentTask } from './useParentTask';
+import { useServiceContext, useSession } from '../session';
+import { useParentDetail } from './useParentDetail';
 
 export type DraftStore = StoreApi<QuickAddDraft>;
 
@@ -33,15 +34,13 @@ export function useQuickAddDraft({ defaults, areas, fallbackArea }: DraftOptions
   const defaultReminderOffsetMin = useDefaultReminderOffset();
   const [store] = useState(() => createStore(() => createDraft(defaults)));
   const draft = useStore(store);
-  const parent = useParentTask(draft.parentId);
-  const hasText = draft.text.trim() !== '';
-  useDraftRegistration(hasText);
+  const parent = useParentDetail(draft.parentId)?.task;
 
   function resolveInContext(currentDraft: QuickAddDraft): ResolvedDraft {
     return resolveDraft(currentDraft, {
       ...settings,
       now: clock.getNow(),
-      areas: areas.filter((area) => area.archivedAt === null),
+      areas: areas.filter(isAreaActive),
       fallbackAreaId: fallbackArea.id,
       parentAreaId: parent?.areaId,
       defaultReminderOffsetMin,
@@ -55,7 +54,7 @@ export function useQuickAddDraft({ defaults, areas, fallbackArea }: DraftOptions
     matches,
     area: areas.find((area) => area.id === task.areaId) ?? fallbackArea,
     parentTitle: parent && task.parentId !== null ? parent.title : null,
-    hasText,
+    hasText: hasDraftText(draft),
     getCurrentTask: () => resolveInContext(store.getState()).task,
   };
 }
