@@ -34,6 +34,18 @@ export const STORED_BOARD_VISITS: StoredValue<VisitsByBoardId> = {
   defaultValue: {},
 };
 
+export const STORED_REMINDER_RESPONSE_IDS: StoredValue<string[]> = {
+  key: 'appliedReminderResponseIds',
+  schema: v.array(v.string()),
+  defaultValue: [],
+};
+
+export const STORED_COLLAPSED_TASK_IDS: StoredValue<string[]> = {
+  key: 'collapsedTaskIds',
+  schema: v.array(v.string()),
+  defaultValue: [],
+};
+
 /** Resolves with the default when the key is missing. Rejects when its value is corrupt. */
 export async function readStoredValue<Value>(
   store: KeyValueStore,

@@ -8,12 +8,19 @@ import { runWrite } from '../write/runWrite';
  * reminders. Never rejects: with a full disk the user can still read the current day.
  */
 export async function refreshPlannerDate(context: ServiceContext): Promise<void> {
-  if (!context.session.getState().isOnboarded) return;
+  if (!context.session.getState().isOnboarded) {
+    refreshWithoutWrite(context);
+    return;
+  }
   try {
     await runWrite(context, () => ({}));
   } catch (error) {
     context.logError(error);
-    context.session.setState({ today: getPlannerTime(context).today, undoChangeSet: null });
-    void reconcileReminders(context);
+    refreshWithoutWrite(context);
   }
+}
+
+function refreshWithoutWrite(context: ServiceContext): void {
+  context.session.setState({ today: getPlannerTime(context).today, undoChangeSet: null });
+  void reconcileReminders(context);
 }

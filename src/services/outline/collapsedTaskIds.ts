@@ -1,16 +1,9 @@
-import * as v from 'valibot';
-import { type StoredValue, writeStoredValue } from '../../repositories/storedValues';
+import { STORED_COLLAPSED_TASK_IDS, writeStoredValue } from '../../repositories/storedValues';
 import { readStoredValueOrDefault } from '../readStoredValueOrDefault';
 import type { ServiceContext } from '../ServiceContext';
 
 /** Bounds the stored list, from which the ids of deleted tasks are never removed. */
 const MAX_STORED_ID_COUNT = 1000;
-
-const STORED_COLLAPSED_TASK_IDS: StoredValue<string[]> = {
-  key: 'collapsedTaskIds',
-  schema: v.array(v.string()),
-  defaultValue: [],
-};
 
 export function getCollapsedTaskIds(context: ServiceContext): Promise<string[]> {
   return readStoredValueOrDefault(context, STORED_COLLAPSED_TASK_IDS);

@@ -14,25 +14,29 @@ const MIN_LEAD_TIME_MS = 2000;
  */
 export function reconcileReminders(context: ServiceContext): Promise<void> {
   return context.reminderQueue.enqueue(async () => {
-    try {
-      await updatePendingReminders(context);
-      context.session.setState({ hasSchedulingFailure: false });
-    } catch (error) {
-      context.logError(error);
-      context.session.setState({ hasSchedulingFailure: true });
-    }
+    const errors: unknown[] = [];
+    const onError = (error: unknown): void => void errors.push(error);
+    await updatePendingReminders(context, onError).catch(onError);
+    for (const error of errors) context.logError(error);
+    context.session.setState({ hasSchedulingFailure: errors.length > 0 });
   });
 }
 
-async function updatePendingReminders(context: ServiceContext): Promise<void> {
+/** Passes the failure of one reminder to `onError` and continues with the others. */
+async function updatePendingReminders(
+  context: ServiceContext,
+  onError: (error: unknown) => void,
+): Promise<void> {
   const { notifications, session, clock } = context;
   const notificationPermission = await notifications.getPermission();
   const hasExactAlarmPermission = await notifications.hasExactAlarmPermission();
   // Android drops alarms on a force stop and fixes their exactness when they are set, yet still
-  // lists them. The first run and a change of that permission therefore schedule everything again.
+  // lists them. Everything is therefore scheduled again after a launch or a change of that
+  // permission, until one run succeeds.
   const previousState = session.getState();
   const arePendingCurrent =
     previousState.notificationPermission !== null &&
+    !previousState.hasSchedulingFailure &&
     previousState.hasExactAlarmPermission === hasExactAlarmPermission;
   session.setState({ notificationPermission, hasExactAlarmPermission });
 
@@ -47,13 +51,12 @@ async function updatePendingReminders(context: ServiceContext): Promise<void> {
   const pendingReminders = await notifications.listPendingReminders();
   const expectedKeys = new Set([...elapsedReminders, ...futureReminders].map(getReminderKey));
   const pendingKeys = new Set(arePendingCurrent ? pendingReminders.map(getReminderKey) : []);
-  for (const reminder of pendingReminders) {
-    if (!expectedKeys.has(getReminderKey(reminder)))
-      await notifications.cancelReminder(reminder.notificationId);
+  const staleReminders = pendingReminders.filter((reminder) => !expectedKeys.has(getReminderKey(reminder)));
+  const missingReminders = futureReminders.filter((reminder) => !pendingKeys.has(getReminderKey(reminder)));
+  for (const { notificationId } of staleReminders) {
+    await notifications.cancelReminder(notificationId).catch(onError);
   }
-  for (const reminder of futureReminders) {
-    if (!pendingKeys.has(getReminderKey(reminder))) await notifications.scheduleReminder(reminder);
-  }
+  for (const reminder of missingReminders) await notifications.scheduleReminder(reminder).catch(onError);
 }
 
 function getReminderKey({ notificationId, fireAt, title, body }: ReminderNotification): string {
