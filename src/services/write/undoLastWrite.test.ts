@@ -47,3 +47,11 @@ it('does nothing after a day rollover', async () => {
 
   expect((await getStoredTask(context, task.id)).status).toBe('done');
 });
+
+it('does not reverse a write that was still in progress when it was called', async () => {
+  const { context } = await createCompletedTask();
+
+  const [addedTask] = await Promise.all([addTestTask(context), undoLastWrite(context)]);
+
+  expect(await listStoredTasks(context)).toContainEqual(addedTask);
+});
