@@ -24,10 +24,16 @@ export function createClosingChanges(
   if (!options.taskIds.has(task.id) || task.status === options.status) return childChanges;
 
   const needsOccurrence = options.createsOccurrences && task.nextOccurrenceId === null;
-  const copies = needsOccurrence ? createNextOccurrence(node, context) : [];
+  const copies = needsOccurrence ? createNextOccurrence(omitPastOccurrences(node), context) : [];
   const fields = {
     ...getStatusFields(options.status, context),
     nextOccurrenceId: copies[0]?.id ?? task.nextOccurrenceId,
   };
   return [createTaskUpdate(task, fields, context.now), ...childChanges, ...copies.map(createInsertChange)];
+}
+
+/** Keeps only the latest occurrence of each descendant that repeated on its own before `node` did. */
+function omitPastOccurrences(node: OutlineNode): OutlineNode {
+  const children = node.children.filter(({ task }) => task.nextOccurrenceId === null);
+  return { ...node, children: children.map(omitPastOccurrences) };
 }

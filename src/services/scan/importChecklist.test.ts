@@ -121,6 +121,16 @@ describe('a ticked match', () => {
       { title: 'Buy milk' },
     ]);
   });
+
+  it('copies a new subtask on the same page into the next occurrence', async () => {
+    const repeatRule = { unit: 'day' as const, interval: 1, weekdays: [] };
+    await addTestTask(context, { title: 'Workout', repeatRule });
+
+    await importLines(context, ['[x] Workout', '  [x] Stretch']);
+
+    const openTasks = (await listStoredTasks(context)).filter((task) => task.status === 'open');
+    expect(openTasks.map((task) => task.title)).toEqual(['Workout', 'Stretch']);
+  });
 });
 
 describe('the quota', () => {

@@ -6,6 +6,7 @@ import type { Task } from '../../domain/tasks/Task';
 import type { TaskChange } from '../../domain/tasks/TaskChange';
 import { ValidationError } from '../../domain/ValidationError';
 import { hasImportRecord, saveImportRecords } from '../../repositories/importRecordRepository';
+import { saveTaskChanges } from '../../repositories/tasks/taskRepository';
 import type { ServiceContext } from '../ServiceContext';
 import { planClosing } from '../tasks/closeTasks';
 import { runWrite } from '../write/runWrite';
@@ -53,6 +54,8 @@ async function writeImport(
   if (!isPro && quota.remainingCount === 0) return { result: { status: 'quotaExceeded' } };
 
   const createdTasks = await planNewTasks(scope, review, reminderOffsetMin);
+  // Saved before the completions are planned, so that a next occurrence copies its new subtasks too.
+  await saveTaskChanges(executor, createdTasks.map(createInsertChange));
   const completionChanges = await planCompletions(scope, review);
   const completedTasks = getSavedRows(completionChanges).filter((task) => task.status === 'done');
   const lineCount = createdTasks.length + completedTasks.length;
@@ -64,7 +67,7 @@ async function writeImport(
   const remainingCount = isPro ? null : quota.remainingCount - 1;
   return {
     result: { status: 'imported', createdTasks, completedTasks, remainingCount },
-    taskChanges: [...createdTasks.map(createInsertChange), ...completionChanges],
+    taskChanges: completionChanges,
     isIrreversible: true,
   };
 }

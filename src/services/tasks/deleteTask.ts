@@ -6,7 +6,7 @@ import { selectPreviousOccurrences, selectTask } from '../../repositories/tasks/
 import { selectSubtrees } from '../../repositories/tasks/taskTreeRepository';
 import type { ServiceContext } from '../ServiceContext';
 import { runWrite } from '../write/runWrite';
-import { planDetachFromParent } from './taskPlacement';
+import { addParentChange } from './taskPlacement';
 
 /** Deletes a task with its subtree and keeps their awards. Does nothing when it is already deleted. */
 export async function deleteTask(context: ServiceContext, taskId: string): Promise<void> {
@@ -14,13 +14,11 @@ export async function deleteTask(context: ServiceContext, taskId: string): Promi
     const task = await selectTask(executor, taskId);
     if (!task) return {};
     const subtree = await selectSubtrees(executor, [taskId]);
-    return {
-      taskChanges: [
-        ...subtree.map(createDeleteChange),
-        ...(await planOccurrenceRelinking(executor, subtree)),
-        ...(await planDetachFromParent(executor, task)),
-      ],
-    };
+    const changes = [
+      ...subtree.map(createDeleteChange),
+      ...(await planOccurrenceRelinking(executor, subtree)),
+    ];
+    return { taskChanges: await addParentChange(executor, task, changes) };
   });
 }
 

@@ -6,6 +6,7 @@ import {
 } from '../../../tests/helpers/createTestContext';
 import { addTaskChain, addTestTask, listStoredTasks } from '../../../tests/helpers/tasks';
 import { getActiveOutline } from '../outline/outlineQueries';
+import { markTaskDone } from './closeTasks';
 import { moveTask } from './moveTask';
 
 const WORK_ROOT = { areaId: WORK_AREA_ID, parentId: null, position: 'last' } as const;
@@ -46,6 +47,20 @@ it('keeps the order when repeated moves use up the gap between two sort indexes'
     await moveTask(context, movedTask.id, { ...WORK_ROOT, position: { afterTaskId: a.id } });
     expect(await listRootTitles(context)).toEqual(['A', movedTask.title, otherTask.title]);
   }
+});
+
+it('moves a subtask out of a new occurrence to the index before it', async () => {
+  const context = await createTestContext();
+  const repeatRule = { unit: 'day' as const, interval: 1, weekdays: [] };
+  const parent = await addTestTask(context, { title: 'Workout', repeatRule });
+  await addTestTask(context, { title: 'Stretch', parentId: parent.id });
+  context.clock.advanceMinutes(1);
+  await markTaskDone(context, parent.id);
+  const [, , , subtaskCopy] = await listStoredTasks(context);
+
+  await moveTask(context, subtaskCopy.id, { ...WORK_ROOT, position: { afterTaskId: parent.id } });
+
+  expect(await listRootTitles(context)).toEqual(['Workout', 'Stretch', 'Workout']);
 });
 
 it('takes the subtree to another area', async () => {

@@ -5,7 +5,7 @@ import { selectSubtrees } from '../../repositories/tasks/taskTreeRepository';
 import type { ServiceContext } from '../ServiceContext';
 import { runWrite } from '../write/runWrite';
 import { requireTask } from './requireTask';
-import { findPlacement, planDetachFromParent, resolveSiblingGroup } from './taskPlacement';
+import { addParentChange, findPlacement, resolveSiblingGroup } from './taskPlacement';
 
 /** Moves a task with its subtree. Refuses a cycle and a fifth level. */
 export async function moveTask(
@@ -22,15 +22,13 @@ export async function moveTask(
     const descendantsInOtherArea = subtree.filter(
       ({ id, areaId }) => id !== taskId && areaId !== group.areaId,
     );
-    return {
-      taskChanges: [
-        createTaskUpdate(task, { ...group, sortIndex }, now),
-        ...descendantsInOtherArea.map((descendant) =>
-          createTaskUpdate(descendant, { areaId: group.areaId }, now),
-        ),
-        ...siblingChanges.filter(({ before }) => before?.id !== taskId),
-        ...(await planDetachFromParent(executor, task)),
-      ],
-    };
+    const changes = [
+      createTaskUpdate(task, { ...group, sortIndex }, now),
+      ...descendantsInOtherArea.map((descendant) =>
+        createTaskUpdate(descendant, { areaId: group.areaId }, now),
+      ),
+      ...siblingChanges.filter(({ before }) => before?.id !== taskId),
+    ];
+    return { taskChanges: await addParentChange(executor, task, changes) };
   });
 }

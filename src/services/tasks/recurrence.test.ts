@@ -104,6 +104,26 @@ describe('completing an occurrence', () => {
     expect(await listChildren(context, next.id)).toMatchObject([{ status: 'open', dueDate: '2027-05-17' }]);
   });
 
+  it('leaves its own subtasks open when only the parent is completed', async () => {
+    const { context, task } = await createRepeatingTask();
+    const subtask = await addTestTask(context, { parentId: task.id });
+
+    await markTaskDone(context, task.id);
+
+    expect(await listChildren(context, task.id)).toEqual([subtask]);
+  });
+
+  it('copies once a subtask that repeated before its parent did', async () => {
+    const { context, task } = await createRepeatingTask({ repeatRule: null });
+    const subtask = await addTestTask(context, { parentId: task.id, repeatRule: DAILY });
+    await completeOccurrence(context, subtask.id);
+    await editTask(context, task.id, { repeatRule: WEEKLY });
+
+    const next = await completeOccurrence(context, task.id);
+
+    expect(await listChildren(context, next.id)).toHaveLength(1);
+  });
+
   it('creates none for a task under a repeating ancestor', async () => {
     const { context, task } = await createRepeatingTask();
     const child = await addTestTask(context, { parentId: task.id, repeatRule: DAILY });

@@ -72,9 +72,19 @@ async function findPlacementAfter(executor: SqlExecutor, previous: Task): Promis
   };
 }
 
-/** Returns the change which records that the parent of `task` loses a subtask; see `isUnchangedCopy`. */
-export async function planDetachFromParent(executor: SqlExecutor, task: Task): Promise<TaskChange[]> {
-  if (task.parentId === null) return [];
-  const parent = await requireTask(executor, task.parentId);
-  return parent.isUnchangedCopy ? [createUpdateChange(parent, { isUnchangedCopy: false })] : [];
+/** Returns `changes` with the record that the parent of `task` loses a subtask; see `isUnchangedCopy`. */
+export async function addParentChange(
+  executor: SqlExecutor,
+  task: Task,
+  changes: TaskChange[],
+): Promise<TaskChange[]> {
+  const parent = task.parentId === null ? null : await requireTask(executor, task.parentId);
+  if (!parent?.isUnchangedCopy) return changes;
+
+  // The parent can also be a shifted sibling, and a row appears at most once in a write.
+  const plannedParent = changes.find(({ before }) => before?.id === parent.id)?.after;
+  return [
+    ...changes.filter(({ before }) => before?.id !== parent.id),
+    createUpdateChange(parent, { ...plannedParent, isUnchangedCopy: false }),
+  ];
 }
