@@ -5,12 +5,18 @@ import { areRepeatRulesEqual } from '../recurrence/areRepeatRulesEqual';
 import { normalizeSingleLine } from '../text/normalizeText';
 import { assertNoError } from '../ValidationError';
 import { type Task, type TaskFields, UNSCHEDULED_FIELDS } from './Task';
-import { clampWeight, getNotesError, getTitleError, normalizeNotes } from './taskValidation';
+import {
+  clampWeight,
+  getNotesError,
+  getScheduleError,
+  getTitleError,
+  normalizeNotes,
+} from './taskValidation';
 
 /** Returns `task` with validated `edits` and the fields that follow from them. Undefined keeps a field. */
 export function applyTaskEdits(task: Task, edits: Partial<TaskFields>, time: PlannerTime): Task {
   const { title = task.title, notes = task.notes, priority = task.priority, weight = task.weight } = edits;
-  assertNoError(getTitleError(title) ?? getNotesError(notes ?? ''));
+  assertNoError(getTitleError(title) ?? getNotesError(notes ?? '') ?? getScheduleError(edits));
   return {
     ...applyScheduleEdits(task, edits, time),
     title: normalizeSingleLine(title),

@@ -1,6 +1,15 @@
+const LONE_SURROGATES = /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
+
+/** A lone surrogate, as in a truncated emoji, has no UTF-8 form and can be read back as longer text. */
+export function removeLoneSurrogates(text: string): string {
+  return text.replace(LONE_SURROGATES, '');
+}
+
 /** Trims `text` and replaces each run of whitespace or control characters with one space. */
 export function normalizeSingleLine(text: string): string {
-  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  return removeLoneSurrogates(text)
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 /** Characters that Unicode normalization does not reduce to what a plain keyboard types. */

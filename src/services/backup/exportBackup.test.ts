@@ -92,6 +92,16 @@ it('excludes a write that starts while the snapshot is being read', async () => 
   });
 });
 
+it.each([
+  ['title', 200],
+  ['notes', 5000],
+])('accepts a task whose %s ended in a lone surrogate at the limit of %i', async (field, maxLength) => {
+  const context = await createTestContext();
+  await addTestTask(context, { [field]: '\ud83e'.padStart(maxLength, 'a') });
+
+  await expect(exportBackup(context, ignoreProgress)).resolves.toBeDefined();
+});
+
 it('rejects data that a restore would refuse', async () => {
   const context = await createTestContext();
   await context.sqlConnection.runScript("UPDATE areas SET colour = 'pink'");

@@ -45,6 +45,16 @@ it.each([
   expect((await addAndReadTask({ weight })).weight).toBe(expectedWeight);
 });
 
+it('refuses a reminder offset that an export would refuse', async () => {
+  await expect(addAndReadTask({ reminderOffsetMin: 31 * 24 * 60 })).rejects.toThrow('up to 30 days');
+});
+
+it.each([0, 366])('refuses a repeat interval of %i, which an export would refuse', async (interval) => {
+  const repeatRule = { unit: 'day' as const, interval, weekdays: [] };
+
+  await expect(addAndReadTask({ repeatRule })).rejects.toThrow('every 1 to 365 days');
+});
+
 it('dates a task today when it has only a time', async () => {
   expect((await addAndReadTask({ dueTime: '15:00' })).dueDate).toBe('2027-05-11');
 });
