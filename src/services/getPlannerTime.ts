@@ -5,5 +5,6 @@ import type { ServiceContext } from './ServiceContext';
 export function getPlannerTime({ clock, session }: ServiceContext): PlannerTime {
   const now = clock.getNow();
   const { settings } = session.getState();
-  return { now, today: getPlannerDate(now, settings), dayStartHour: settings.dayStartHour };
+  const { dayStartHour, dayStartChangeDate } = settings;
+  return { now, today: getPlannerDate(now, settings), dayStartHour, dayStartChangeDate };
 }

@@ -17,9 +17,9 @@ export interface ScheduleSuggestion {
 /** Returns the date and time written in `sourceText`, or null when it has neither. */
 export function suggestSchedule(
   sourceText: string,
-  { now, dayStartHour }: Pick<PlannerTime, 'now' | 'dayStartHour'>,
+  time: Omit<PlannerTime, 'today'>,
 ): ScheduleSuggestion | null {
-  const options = { now, dayStartHour, areas: [], ignoredFields: IGNORED_FIELDS };
+  const options = { ...time, areas: [], ignoredFields: IGNORED_FIELDS };
   const { title, dueDate = null, dueTime = null, matches } = parseQuickAddText(sourceText, options);
   if (matches.length === 0) return null;
   const hasDatePhrase = matches.some(({ field }) => field === 'date');

@@ -7,6 +7,7 @@ import {
 import { createTestReview, importLines } from '../../../tests/helpers/reviews';
 import { addTestTask } from '../../../tests/helpers/tasks';
 import { archiveArea } from '../areas/areaWrites';
+import { updateSettings } from '../settings/updateSettings';
 import { cancelTask } from '../tasks/closeTasks';
 
 it('targets the first area and the planner date', async () => {
@@ -62,4 +63,13 @@ it.each([
   const { lines } = await createTestReview(context, ['[x] Buy milk']);
 
   expect(lines.some((line) => line.match !== null)).toBe(isMatched);
+});
+
+it('counts "tomorrow" from today after the day start moved past the current hour', async () => {
+  const context = await createTestContext({ now: '2027-05-11T09:00' });
+  await updateSettings(context, { dayStartHour: 11 });
+
+  const { lines } = await createTestReview(context, ['Pay rent tomorrow']);
+
+  expect(lines).toMatchObject([{ suggestion: { dueDate: '2027-05-12' } }]);
 });
