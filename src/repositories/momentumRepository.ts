@@ -27,6 +27,16 @@ export function selectMomentumDays(executor: SqlExecutor, range: DateRange): Pro
   return executor.selectRows<MomentumDay>(sql, [range.startDate, range.endDate]);
 }
 
+/** Returns the earliest scored date up to and including `maxDate`. */
+export async function selectFirstMomentumDate(
+  executor: SqlExecutor,
+  maxDate: IsoDate,
+): Promise<IsoDate | null> {
+  const sql = 'SELECT date FROM momentumDays WHERE date <= ? ORDER BY date LIMIT 1';
+  const [row] = await executor.selectRows<{ date: IsoDate }>(sql, [maxDate]);
+  return row?.date ?? null;
+}
+
 export async function selectPreviousMomentumDate(
   executor: SqlExecutor,
   date: IsoDate,

@@ -38,3 +38,10 @@ export function assignSlot(
     .filter(({ cosmeticId }) => getCosmetic(cosmeticId).slot === slot)
     .map((ownedCosmetic) => ({ ...ownedCosmetic, equipped: ownedCosmetic.cosmeticId === equippedId }));
 }
+
+/** Returns the items that change without Pro: each equipped premium one, unequipped. */
+export function unequipPremiumItems(ownedCosmetics: readonly OwnedCosmetic[]): OwnedCosmetic[] {
+  return ownedCosmetics
+    .filter(({ cosmeticId, equipped }) => equipped && getCosmetic(cosmeticId).isPremium)
+    .map((ownedCosmetic) => ({ ...ownedCosmetic, equipped: false }));
+}

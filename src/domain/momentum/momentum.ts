@@ -6,7 +6,7 @@ export const PLANNING_POINTS = 20;
 export const PRIORITY_POINTS = 20;
 export const COMPLETION_POINTS = 60;
 export const MAX_MOMENTUM = PLANNING_POINTS + PRIORITY_POINTS + COMPLETION_POINTS;
-export const PLANNING_DEADLINE = '12:00';
+const PLANNING_DEADLINE = '12:00';
 
 export interface MomentumDay {
   date: IsoDate;

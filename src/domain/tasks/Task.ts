@@ -10,7 +10,7 @@ export const TASK_STATUSES = ['open', 'done', 'cancelled'] as const;
 export type TaskStatus = (typeof TASK_STATUSES)[number];
 
 export const TASK_SOURCES = ['manual', 'scan'] as const;
-export type TaskSource = (typeof TASK_SOURCES)[number];
+type TaskSource = (typeof TASK_SOURCES)[number];
 
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 5000;

@@ -4,12 +4,12 @@ import type { SqlExecutor, SqlValue } from '../../platform/Database';
 import { IS_IN_ACTIVE_AREA, parseTaskRow, TASK_COLUMNS, type TaskRow } from './taskTable';
 
 /** Priority (high first), then time (untimed last), then the order of creation. */
-export const DAY_ORDER = `
+const DAY_ORDER = `
   CASE tasks.priority WHEN 'high' THEN 0 WHEN 'med' THEN 1 WHEN 'low' THEN 2 ELSE 3 END,
   tasks.dueTime NULLS LAST, tasks.createdAt, tasks.rowid`;
 
 /** Runs `SELECT … FROM tasks` followed by `clauses`, adding each task's parent title. */
-export async function selectTaskListItems(
+async function selectTaskListItems(
   executor: SqlExecutor,
   clauses: string,
   parameters: readonly SqlValue[] = [],

@@ -1,11 +1,11 @@
 import type { Backup } from '../../domain/backup/Backup';
 import type { ProgressListener } from '../../domain/backup/progressReporting';
-import type { OwnedCosmetic } from '../../domain/cosmetics/Cosmetic';
-import { getCosmetic } from '../../domain/cosmetics/cosmeticCatalogue';
+import { unequipPremiumItems } from '../../domain/cosmetics/inventory';
 import type { Settings } from '../../domain/settings/Settings';
 import { insertBackupRows } from '../../repositories/backupRepository';
 import { deleteAllRows } from '../../repositories/deleteAllRows';
 import { saveImportRecords, selectImportRecords } from '../../repositories/importRecordRepository';
+import { saveOwnedCosmetics } from '../../repositories/ownedCosmeticRepository';
 import { STORED_SETTINGS, writeStoredValue } from '../../repositories/storedValues';
 import { refreshPlannerDate } from '../launch/refreshPlannerDate';
 import type { ServiceContext } from '../ServiceContext';
@@ -21,14 +21,14 @@ export async function restoreBackup(
 ): Promise<{ areSettingsSaved: boolean }> {
   const { database, session } = context;
   await database.runTransaction(async (executor) => {
-    const ownedCosmetics = session.getState().isPro
-      ? backup.ownedCosmetics
-      : backup.ownedCosmetics.map(unequipIfPremium);
     // This phone's imports still count, so restoring an older export does not renew the quota.
     const localImportRecords = await selectImportRecords(executor);
     await deleteAllRows(executor);
-    await insertBackupRows(executor, { ...backup, ownedCosmetics }, onProgress);
+    await insertBackupRows(executor, backup, onProgress);
     await saveImportRecords(executor, localImportRecords);
+    if (!session.getState().isPro) {
+      await saveOwnedCosmetics(executor, unequipPremiumItems(backup.ownedCosmetics));
+    }
   });
 
   session.setState((state) => ({
@@ -43,10 +43,6 @@ export async function restoreBackup(
     refreshPlannerDate(context),
   ]);
   return { areSettingsSaved };
-}
-
-function unequipIfPremium(owned: OwnedCosmetic): OwnedCosmetic {
-  return getCosmetic(owned.cosmeticId).isPremium ? { ...owned, equipped: false } : owned;
 }
 
 async function trySaveSettings(

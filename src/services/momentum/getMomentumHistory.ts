@@ -6,8 +6,7 @@ import {
   summarizeMonth,
   type WeeklyAverage,
 } from '../../domain/momentum/momentumHistory';
-import { selectMomentumDays } from '../../repositories/momentumRepository';
-import { selectFirstMomentumDate } from '../../repositories/selectFirstMomentumDate';
+import { selectFirstMomentumDate, selectMomentumDays } from '../../repositories/momentumRepository';
 import type { ServiceContext } from '../ServiceContext';
 
 interface MomentumHistory {

@@ -1,4 +1,5 @@
 import type { Area } from '../../domain/areas/Area';
+import { isAreaActive } from '../../domain/areas/areaChanges';
 import { findParentCandidates, type ParentCandidate } from '../../domain/outline/findParentCandidates';
 import type { OutlineNode } from '../../domain/outline/outline';
 import { listAreas } from '../areas/areaQueries';
@@ -15,7 +16,7 @@ export async function listParentOptions(
   firstAreaId: string,
   subtree?: OutlineNode,
 ): Promise<ParentOption[]> {
-  const activeAreas = (await listAreas(context)).filter((area) => area.archivedAt === null);
+  const activeAreas = (await listAreas(context)).filter(isAreaActive);
   const orderedAreas = [
     ...activeAreas.filter((area) => area.id === firstAreaId),
     ...activeAreas.filter((area) => area.id !== firstAreaId),

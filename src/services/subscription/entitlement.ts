@@ -1,7 +1,5 @@
-import type { OwnedCosmetic } from '../../domain/cosmetics/Cosmetic';
-import { getCosmetic } from '../../domain/cosmetics/cosmeticCatalogue';
+import { unequipPremiumItems } from '../../domain/cosmetics/inventory';
 import { isEntitlementActive, type StoreEntitlement } from '../../domain/subscription/Entitlement';
-import type { SqlExecutor } from '../../platform/Database';
 import { saveOwnedCosmetics, selectOwnedCosmetics } from '../../repositories/ownedCosmeticRepository';
 import { STORED_ENTITLEMENT, writeStoredValue } from '../../repositories/storedValues';
 import type { ServiceContext } from '../ServiceContext';
@@ -46,17 +44,11 @@ async function applyEntitlement(context: ServiceContext): Promise<void> {
   if (!context.session.getState().isPro) await unequipPremiumCosmetics(context).catch(context.logError);
 }
 
+/** Reads first, because a write would discard the undo of the previous one. */
 async function unequipPremiumCosmetics(context: ServiceContext): Promise<void> {
-  if ((await context.database.runQuery(findEquippedPremiumCosmetics)).length === 0) return;
+  if (unequipPremiumItems(await context.database.runQuery(selectOwnedCosmetics)).length === 0) return;
   await runWrite(context, async ({ executor }) => {
-    const cosmetics = await findEquippedPremiumCosmetics(executor);
-    const unequippedCosmetics = cosmetics.map((cosmetic) => ({ ...cosmetic, equipped: false }));
-    await saveOwnedCosmetics(executor, unequippedCosmetics);
+    await saveOwnedCosmetics(executor, unequipPremiumItems(await selectOwnedCosmetics(executor)));
     return { isIrreversible: true };
   });
-}
-
-async function findEquippedPremiumCosmetics(executor: SqlExecutor): Promise<OwnedCosmetic[]> {
-  const cosmetics = await selectOwnedCosmetics(executor);
-  return cosmetics.filter(({ cosmeticId, equipped }) => equipped && getCosmetic(cosmeticId).isPremium);
 }
