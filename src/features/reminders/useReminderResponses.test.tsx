@@ -27,6 +27,17 @@ it('opens the task of a tapped reminder', async () => {
   expect(screen.getByDisplayValue('Stretch')).toBeOnTheScreen();
 });
 
+it('opens the task once when the tap is delivered twice', async () => {
+  const { context, deliverResponse } = await createReminder('open');
+  await renderApp(context);
+  await deliverResponse();
+  await deliverResponse();
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
 it('opens the task of the reminder that launched the app', async () => {
   const { context, deliverResponse } = await createReminder('open');
   await deliverResponse();

@@ -5,6 +5,7 @@ import type { ReminderResponse } from '../../platform/Notifications';
 import { completeFromReminder } from '../../services/reminders/completeFromReminder';
 import { useToast } from '../../ui/overlays/useToast';
 import { getErrorMessage, useServiceContext, useUndoToast } from '../session';
+import { openTaskDetail } from '../task-detail';
 
 /** Opens the task of a tapped reminder and applies its Done action, from a cold start too. */
 export function useReminderResponses(): void {
@@ -15,7 +16,7 @@ export function useReminderResponses(): void {
 
   const handleResponse = useEffectEvent((response: ReminderResponse) => {
     if (response.action === 'open') {
-      navigation.push('TaskDetail', { taskId: response.taskId });
+      openTaskDetail(navigation, response.taskId);
       return;
     }
     completeFromReminder(context, response).then(

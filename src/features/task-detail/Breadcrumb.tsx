@@ -9,6 +9,7 @@ import { PressableBase } from '../../ui/primitives/PressableBase';
 import { Typography } from '../../ui/primitives/Typography';
 import { spacing } from '../../ui/theme/spacing';
 import { AreaIcon } from '../tasks';
+import { openTaskDetail } from './openTaskDetail';
 
 interface BreadcrumbProps {
   area: Area;
@@ -38,7 +39,7 @@ export function Breadcrumb({ area, ancestors }: BreadcrumbProps): ReactElement {
           <Icon name="chevron-right" size="sm" tone="secondary" />
           <PressableBase
             label={`Open ${title}`}
-            onPress={() => navigation.push('TaskDetail', { taskId: id })}
+            onPress={() => openTaskDetail(navigation, id)}
             style={styles.link}
           >
             <Typography variant="label" tone="secondary" numberOfLines={1} style={styles.text}>
@@ -59,6 +60,12 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.sm,
     paddingLeft: spacing.xs,
   },
-  link: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  link: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
   text: { flexShrink: 1 },
 });

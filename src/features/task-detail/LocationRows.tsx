@@ -35,7 +35,7 @@ export function LocationRows({ detail, area }: LocationRowsProps): ReactElement 
 
   function changeParent(parent: Task | null): void {
     const parentId = parent?.id ?? null;
-    if (parentId !== task.parentId) moveSubtree(task.areaId, parentId);
+    if (parentId !== task.parentId) moveSubtree(parent?.areaId ?? task.areaId, parentId);
   }
 
   return (

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Area } from '../../domain/areas/Area';
-import { MAX_OUTLINE_LEVELS, OUTLINE_DEPTH_MESSAGE, toPercent } from '../../domain/outline/outline';
+import { canHaveChildren } from '../../domain/outline/canHaveChildren';
+import { OUTLINE_DEPTH_MESSAGE, toPercent } from '../../domain/outline/outline';
 import type { TaskDetail } from '../../services/tasks/getTaskDetail';
 import { ListGroup } from '../../ui/primitives/ListGroup';
 import { ListRow } from '../../ui/primitives/ListRow';
@@ -28,13 +29,6 @@ export function SubtaskSection({ detail, area }: SubtaskSectionProps): ReactElem
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const hiddenCount = children.length - visibleCount;
 
-  if (ancestors.length + 1 >= MAX_OUTLINE_LEVELS) {
-    return (
-      <Typography variant="caption" tone="secondary" align="center">
-        This task cannot have subtasks. {OUTLINE_DEPTH_MESSAGE}
-      </Typography>
-    );
-  }
   return (
     <View>
       {children.length > 0 && (
@@ -72,13 +66,22 @@ export function SubtaskSection({ detail, area }: SubtaskSectionProps): ReactElem
             onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
           />
         )}
-        <ListRow
-          label="Add a subtask"
-          icon="plus"
-          tone="accent"
-          hasChevron={false}
-          onPress={() => openQuickAdd({ areaId: task.areaId, parentId: task.id })}
-        />
+        {canHaveChildren(ancestors.length) ? (
+          <ListRow
+            label="Add a subtask"
+            icon="plus"
+            tone="accent"
+            hasChevron={false}
+            onPress={() => openQuickAdd({ areaId: task.areaId, parentId: task.id })}
+          />
+        ) : (
+          <ListRow
+            label="No room for subtasks"
+            subtitle={OUTLINE_DEPTH_MESSAGE}
+            icon="list"
+            tone="secondary"
+          />
+        )}
       </ListGroup>
     </View>
   );

@@ -33,6 +33,19 @@ async function openTask(input: Partial<TaskInput> = {}) {
   return task;
 }
 
+it('returns to an open parent from the breadcrumb instead of opening it again', async () => {
+  const parent = await addTestTask(context, { title: 'Move house', dueDate: '2027-05-11' });
+  await addTestTask(context, { title: 'Pack', parentId: parent.id });
+  await renderApp(context);
+  await pressButton(/^Move house/);
+  await pressButton(/^Pack/);
+
+  await pressButton('Open Move house');
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
 describe('title and notes', () => {
   it('saves after a pause without trimming the text being typed', async () => {
     const task = await openTask();

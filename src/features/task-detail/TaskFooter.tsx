@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { formatShortDate } from '../../domain/dates/dateLabels';
 import type { IsoDate } from '../../domain/dates/isoDate';
@@ -7,17 +7,25 @@ import type { Task } from '../../domain/tasks/Task';
 import { reopenTask } from '../../services/tasks/reopenTask';
 import { ActionFooter } from '../../ui/primitives/ActionFooter';
 import { Button } from '../../ui/primitives/Button';
+import { spacing } from '../../ui/theme/spacing';
 import { useServiceAction, useSession } from '../session';
 import { useCarryTask } from '../tasks';
+import { SkipButton } from './SkipButton';
 
-/** The carry history, above Carry for an open task or Reopen for a closed one. */
-export function TaskFooter({ task }: { task: Task }): ReactElement | null {
+interface TaskFooterProps {
+  task: Task;
+  hasRepeatingAncestor: boolean;
+}
+
+/** The carry history, above Skip and Carry for an open task or Reopen for a closed one. */
+export function TaskFooter({ task, hasRepeatingAncestor }: TaskFooterProps): ReactElement | null {
   const today = useSession((state) => state.today);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const carryAction = useCarryTask(task);
   const { runAction } = useServiceAction();
   const carryHistory = formatCarryHistory(task, today);
   const isClosed = task.status !== 'open';
+  const canSkip = task.repeatRule !== null && !hasRepeatingAncestor;
 
   // The return key starts a new line in the notes, so the keyboard needs another way to close.
   if (isKeyboardVisible) {
@@ -30,7 +38,17 @@ export function TaskFooter({ task }: { task: Task }): ReactElement | null {
   if (!carryAction && !isClosed && carryHistory === undefined) return null;
   return (
     <ActionFooter caption={carryHistory}>
-      {carryAction && <Button {...carryAction} icon="corner-up-right" variant="secondary" />}
+      {carryAction && (
+        <View style={styles.actions}>
+          {canSkip && <SkipButton taskId={task.id} />}
+          <Button
+            {...carryAction}
+            icon={canSkip ? undefined : 'corner-up-right'}
+            variant="secondary"
+            style={styles.carry}
+          />
+        </View>
+      )}
       {isClosed && (
         <Button
           label="Reopen"
@@ -47,3 +65,8 @@ function formatCarryHistory({ carryCount, originalDueDate }: Task, today: IsoDat
   if (carryCount === 0 || originalDueDate === null) return undefined;
   return `carried ${carryCount}×, first planned ${formatShortDate(originalDueDate, today)}`;
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  carry: { flex: 1 },
+});

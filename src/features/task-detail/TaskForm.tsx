@@ -28,6 +28,7 @@ interface TaskFormProps {
 export function TaskForm({ detail, area }: TaskFormProps): ReactElement {
   const editor = useTaskEditor(detail.task);
   const { task, saveEdits } = editor;
+  const repeatingAncestor = detail.ancestors.find((ancestor) => ancestor.repeatRule !== null);
   return (
     <>
       <ScreenScrollView contentContainerStyle={styles.content}>
@@ -41,7 +42,7 @@ export function TaskForm({ detail, area }: TaskFormProps): ReactElement {
         <PriorityControl {...editor} />
         <ListGroup>
           <ReminderRow {...editor} />
-          <RepeatRow {...editor} ancestors={detail.ancestors} />
+          <RepeatRow {...editor} repeatingAncestor={repeatingAncestor} />
           <ListRow
             label="Weight"
             icon="bar-chart"
@@ -59,7 +60,7 @@ export function TaskForm({ detail, area }: TaskFormProps): ReactElement {
           <LocationRows detail={detail} area={area} />
         </ListGroup>
       </ScreenScrollView>
-      <TaskFooter task={task} />
+      <TaskFooter task={task} hasRepeatingAncestor={repeatingAncestor !== undefined} />
     </>
   );
 }

@@ -1,1 +1,2 @@
+export { openTaskDetail } from './openTaskDetail';
 export { TaskDetailScreen } from './TaskDetailScreen';
