@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { addLongestTask } from '../support/addLongestTask';
 import { type AppSettings, changeSettings, openApp } from '../support/app';
 import { defineScreenState } from '../support/defineScreenState';
 import { expect } from '../support/test';
@@ -18,8 +19,8 @@ defineScreenState('week', async (page) => {
 
 defineScreenState('month', async (page) => {
   await openUpcoming(page);
-  await page.getByRole('button', { name: 'Show month' }).tap();
-  await page.getByRole('button', { name: /^Thursday 20 May/ }).tap();
+  await page.getByRole('button', { name: 'May 2027, show month' }).tap();
+  await page.getByRole('button', { name: /^Wednesday 19 May/ }).tap();
   await expect(page.getByText('Nothing planned yet')).toBeVisible();
 });
 
@@ -27,6 +28,13 @@ defineScreenState('no date section', async (page) => {
   await openUpcoming(page);
   await page.getByRole('button', { name: /^No date/ }).tap();
   await expect(page.getByText('Renew passport')).toBeVisible();
+});
+
+defineScreenState('longest text', async (page) => {
+  await openApp(page, { taskCount: 0, notificationPermission: 'granted' });
+  await addLongestTask(page);
+  await page.getByRole('button', { name: 'Upcoming' }).tap();
+  await expect(page.getByText('Repeats at 10:00').first()).toBeVisible();
 });
 
 defineScreenState('empty', async (page) => {

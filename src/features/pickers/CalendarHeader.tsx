@@ -1,52 +1,42 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatIsoDate } from '../../domain/dates/dateLabels';
-import type { IsoDate } from '../../domain/dates/isoDate';
 import { WEEKDAY_LABELS } from '../../domain/tasks/taskLabels';
 import { IconButton } from '../../ui/primitives/IconButton';
 import { Typography } from '../../ui/primitives/Typography';
 import { spacing } from '../../ui/theme/spacing';
 import { MAX_HEADER_FONT_SCALE } from '../../ui/theme/textVariants';
+import { CalendarTitle, type CalendarTitleProps } from './CalendarTitle';
 import { useOrderedWeekdays } from './useOrderedWeekdays';
 
-interface CalendarHeaderProps {
-  /** A date in the month that the title names. */
-  date: IsoDate;
-  unit: 'week' | 'month';
+interface CalendarHeaderProps extends CalendarTitleProps {
   hasPrevious: boolean;
   hasNext: boolean;
   onStep: (unitCount: -1 | 1) => void;
 }
 
 export function CalendarHeader({
-  date,
-  unit,
   hasPrevious,
   hasNext,
   onStep,
+  ...titleProps
 }: CalendarHeaderProps): ReactElement {
   const weekdays = useOrderedWeekdays();
   return (
     <View>
       <View style={styles.titleRow}>
-        <Typography
-          role="heading"
-          variant="subheading"
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          style={styles.title}
-        >
-          {formatIsoDate(date, 'MMMM yyyy')}
-        </Typography>
+        <View style={styles.title}>
+          <CalendarTitle {...titleProps} />
+        </View>
         <IconButton
           icon="chevron-left"
-          label={`Previous ${unit}`}
+          label={`Previous ${titleProps.unit}`}
           variant="plain"
           isDisabled={!hasPrevious}
           onPress={() => onStep(-1)}
         />
         <IconButton
           icon="chevron-right"
-          label={`Next ${unit}`}
+          label={`Next ${titleProps.unit}`}
           variant="plain"
           isDisabled={!hasNext}
           onPress={() => onStep(1)}

@@ -25,6 +25,8 @@ interface MonthCalendarProps {
   onMonthChange: (monthKey: MonthKey) => void;
   minMonthKey?: MonthKey;
   maxMonthKey?: MonthKey;
+  /** Called by a press on the title. */
+  onShowWeek?: () => void;
   /** Returns a whole day cell, such as a `CalendarDay`. */
   renderDay: DayRenderer;
 }
@@ -35,6 +37,7 @@ export function MonthCalendar({
   onMonthChange,
   minMonthKey,
   maxMonthKey,
+  onShowWeek,
   renderDay,
 }: MonthCalendarProps): ReactElement {
   const firstWeekday = useSession((state) => state.calendarPreferences.firstWeekday);
@@ -52,6 +55,7 @@ export function MonthCalendar({
         hasPrevious={minMonthKey === undefined || monthKey > minMonthKey}
         hasNext={maxMonthKey === undefined || monthKey < maxMonthKey}
         onStep={changeMonth}
+        onToggleUnit={onShowWeek}
       />
       <DayRendererContext value={renderDay}>
         <Calendar

@@ -18,11 +18,19 @@ interface WeekCalendarProps {
   minDate: IsoDate;
   /** Receives the same weekday in the adjacent week, or `minDate` when that is later. */
   onWeekChange: (date: IsoDate) => void;
+  /** Called by a press on the title. */
+  onShowMonth?: () => void;
   renderDay: (date: IsoDate) => ReactNode;
 }
 
 /** The week of `date`, laid out as one row of `MonthCalendar`. */
-export function WeekCalendar({ date, minDate, onWeekChange, renderDay }: WeekCalendarProps): ReactElement {
+export function WeekCalendar({
+  date,
+  minDate,
+  onWeekChange,
+  onShowMonth,
+  renderDay,
+}: WeekCalendarProps): ReactElement {
   const firstWeekday = useSession((state) => state.calendarPreferences.firstWeekday);
   const startDate = toIsoDate(startOfWeek(parseIsoDate(date), { weekStartsOn: firstWeekday }));
   const endDate = addDaysToIsoDate(startDate, daysInWeek - 1);
@@ -34,7 +42,14 @@ export function WeekCalendar({ date, minDate, onWeekChange, renderDay }: WeekCal
 
   return (
     <View>
-      <CalendarHeader date={date} unit="week" hasPrevious={startDate > minDate} hasNext onStep={changeWeek} />
+      <CalendarHeader
+        date={date}
+        unit="week"
+        hasPrevious={startDate > minDate}
+        hasNext
+        onStep={changeWeek}
+        onToggleUnit={onShowMonth}
+      />
       <View style={styles.week}>
         {listDates({ startDate, endDate }).map((weekDate) => (
           <View key={weekDate} style={styles.day}>

@@ -1,42 +1,54 @@
+import { daysInWeek } from 'date-fns/constants';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getMonthKey, type IsoDate } from '../../domain/dates/isoDate';
+import {
+  addDaysToIsoDate,
+  getMonthKey,
+  parseIsoDate,
+  toIsoDate,
+  type DateRange,
+  type IsoDate,
+} from '../../domain/dates/isoDate';
+import { projectOccurrences } from '../../domain/recurrence/projectOccurrences';
 import { formatCount } from '../../domain/text/formatCount';
 import { Divider } from '../../ui/primitives/Divider';
-import { Icon } from '../../ui/primitives/Icon';
-import { PressableBase } from '../../ui/primitives/PressableBase';
-import { Typography } from '../../ui/primitives/Typography';
 import { spacing } from '../../ui/theme/spacing';
+import { useIsSmallScreen } from '../../ui/theme/useIsSmallScreen';
 import { CalendarDay, MonthCalendar, WeekCalendar } from '../pickers';
-import { useSession } from '../session';
-import type { TasksByDate } from './buildUpcomingItems';
 import { TaskCountDots } from './TaskCountDots';
+import type { UpcomingPlan } from './useUpcomingPlan';
 
 interface UpcomingCalendarProps {
-  tasksByDate: TasksByDate;
+  plan: UpcomingPlan;
   selectedDate: IsoDate;
   onSelectDate: (date: IsoDate) => void;
 }
 
 /** The week of `selectedDate`, which expands to its month. */
-export function UpcomingCalendar({
-  tasksByDate,
-  selectedDate,
-  onSelectDate,
-}: UpcomingCalendarProps): ReactElement {
-  const today = useSession((state) => state.today);
+export function UpcomingCalendar({ plan, selectedDate, onSelectDate }: UpcomingCalendarProps): ReactElement {
+  const { today, tasks, tasksByDate } = plan;
+  const isSmallScreen = useIsSmallScreen();
   const [showsMonth, setShowsMonth] = useState(false);
-  const toggleLabel = showsMonth ? 'Show week' : 'Show month';
+  const range = showsMonth ? getMonthRange(selectedDate) : getRangeAroundWeek(selectedDate);
+  const occurrences = projectOccurrences(tasks, range, today);
+
+  function selectDay(date: IsoDate): void {
+    onSelectDate(date);
+    // The month leaves a small screen no room for the day's tasks.
+    if (isSmallScreen) setShowsMonth(false);
+  }
 
   function renderDay(date: IsoDate): ReactElement {
-    const openTaskCount = tasksByDate.get(date)?.filter((task) => task.status === 'open').length ?? 0;
+    const storedCount = tasksByDate.get(date)?.filter((task) => task.status === 'open').length ?? 0;
+    const openTaskCount = storedCount + occurrences.filter((occurrence) => occurrence.date === date).length;
     return (
       <CalendarDay
         date={date}
         isSelected={date === selectedDate}
         isDisabled={date < today}
         description={formatCount(openTaskCount, 'open task')}
-        onPress={() => onSelectDate(date)}
+        onPress={() => selectDay(date)}
       >
         <TaskCountDots taskCount={openTaskCount} />
       </CalendarDay>
@@ -51,6 +63,7 @@ export function UpcomingCalendar({
             monthKey={getMonthKey(selectedDate)}
             minMonthKey={getMonthKey(today)}
             onMonthChange={(monthKey) => onSelectDate(`${monthKey}-01`)}
+            onShowWeek={() => setShowsMonth(false)}
             renderDay={renderDay}
           />
         ) : (
@@ -58,27 +71,23 @@ export function UpcomingCalendar({
             date={selectedDate}
             minDate={today}
             onWeekChange={onSelectDate}
+            onShowMonth={() => setShowsMonth(true)}
             renderDay={renderDay}
           />
         )}
       </View>
-      <PressableBase
-        label={toggleLabel}
-        aria-expanded={showsMonth}
-        onPress={() => setShowsMonth(!showsMonth)}
-        style={styles.toggle}
-      >
-        <Typography variant="label" tone="secondary">
-          {toggleLabel}
-        </Typography>
-        <Icon name={showsMonth ? 'chevron-up' : 'chevron-down'} size="sm" tone="secondary" />
-      </PressableBase>
       <Divider />
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  calendar: { paddingHorizontal: spacing.xs },
-  toggle: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
-});
+function getMonthRange(date: IsoDate): DateRange {
+  return { startDate: `${getMonthKey(date)}-01`, endDate: toIsoDate(endOfMonth(parseIsoDate(date))) };
+}
+
+/** Returns a range that holds the week of `date`, whichever weekday starts it. */
+function getRangeAroundWeek(date: IsoDate): DateRange {
+  return { startDate: addDaysToIsoDate(date, -daysInWeek), endDate: addDaysToIsoDate(date, daysInWeek) };
+}
+
+const styles = StyleSheet.create({ calendar: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs } });

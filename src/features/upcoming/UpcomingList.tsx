@@ -1,32 +1,27 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Area } from '../../domain/areas/Area';
 import type { IsoDate } from '../../domain/dates/isoDate';
-import type { TaskListItem } from '../../domain/tasks/Task';
 import { Button } from '../../ui/primitives/Button';
 import { EmptyState } from '../../ui/primitives/EmptyState';
 import { spacing } from '../../ui/theme/spacing';
 import { UserAvatar } from '../avatar';
 import { useQuickAdd } from '../quick-add';
-import { buildDayItems, buildUndatedItems, groupTasksByDate } from './buildUpcomingItems';
-import { UpcomingCalendar } from './UpcomingCalendar';
+import { buildDayItems, buildUndatedItems } from './buildUpcomingItems';
 import { UpcomingListItem } from './UpcomingListItem';
+import type { UpcomingPlan } from './useUpcomingPlan';
 
 interface UpcomingListProps {
-  tasks: readonly TaskListItem[];
-  areas: readonly Area[];
+  plan: UpcomingPlan;
   selectedDate: IsoDate;
-  onSelectDate: (date: IsoDate) => void;
 }
 
-/** The calendar, the tasks without a date, and the days from `selectedDate` onwards. */
-export function UpcomingList({ tasks, areas, selectedDate, onSelectDate }: UpcomingListProps): ReactElement {
+/** The tasks without a date, and the days from `selectedDate` onwards. */
+export function UpcomingList({ plan, selectedDate }: UpcomingListProps): ReactElement {
   const { openQuickAdd } = useQuickAdd();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xxl;
   const [isUndatedExpanded, setIsUndatedExpanded] = useState(false);
-  const tasksByDate = groupTasksByDate(tasks);
-  const dayItems = buildDayItems(tasksByDate, areas, selectedDate);
+  const dayItems = buildDayItems(plan, selectedDate);
 
   const emptyState = (
     <EmptyState
@@ -40,15 +35,12 @@ export function UpcomingList({ tasks, areas, selectedDate, onSelectDate }: Upcom
   );
   return (
     <FlashList
-      data={[...buildUndatedItems(tasksByDate, areas, isUndatedExpanded), ...dayItems]}
+      data={[...buildUndatedItems(plan, isUndatedExpanded), ...dayItems]}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={({ item }) => (
         <UpcomingListItem item={item} onUndatedExpandedChange={setIsUndatedExpanded} />
       )}
-      ListHeaderComponent={
-        <UpcomingCalendar tasksByDate={tasksByDate} selectedDate={selectedDate} onSelectDate={onSelectDate} />
-      }
       ListFooterComponent={dayItems.length === 0 ? emptyState : null}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom }}

@@ -14,6 +14,7 @@ import { useQuickAdd } from '../quick-add';
 import { useSession } from '../session';
 import { GroupedTaskRow } from '../tasks';
 import type { UpcomingItem } from './buildUpcomingItems';
+import { ProjectionRow } from './ProjectionRow';
 
 interface UpcomingListItemProps {
   item: UpcomingItem;
@@ -24,6 +25,8 @@ export function UpcomingListItem({ item, onUndatedExpandedChange }: UpcomingList
   switch (item.type) {
     case 'task':
       return <GroupedTaskRow item={item} impliedDate={item.task.dueDate ?? undefined} showsArea />;
+    case 'projection':
+      return <ProjectionRow item={item} />;
     case 'day':
       return <DayHeader date={item.date} />;
     case 'emptyDay':
@@ -45,7 +48,7 @@ export function UpcomingListItem({ item, onUndatedExpandedChange }: UpcomingList
           <Typography variant="bodySmall" tone="secondary" style={styles.subtitle}>
             {formatCount(item.taskCount, 'task')}
           </Typography>
-          <Icon name={item.isExpanded ? 'chevron-up' : 'chevron-down'} tone="secondary" />
+          <Icon name={item.isExpanded ? 'chevron-down' : 'chevron-right'} tone="secondary" />
         </PressableBase>
       );
   }

@@ -15,7 +15,7 @@ it('groups tasks under their days', async () => {
   await openUpcoming({ Later: '2027-05-21', Sooner: '2027-05-12' });
 
   const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
-  expect(headings).toEqual(['Upcoming', 'May 2027', 'Today', 'Tomorrow', 'Friday']);
+  expect(headings).toEqual(['Upcoming', 'Today', 'Tomorrow', 'Friday']);
 });
 
 it('tells a screen reader how many tasks a day has', async () => {
@@ -27,10 +27,27 @@ it('tells a screen reader how many tasks a day has', async () => {
 it('starts the list at a day chosen in the month', async () => {
   await openUpcoming({ Sooner: '2027-05-12', Later: '2027-05-28' });
 
-  await pressButton('Show month');
+  await pressButton('May 2027, show month');
   await pressButton(/^Friday 28 May/);
 
   expect(screen.getByRole('checkbox')).toHaveAccessibleName('Later');
+});
+
+it('shows a repeating task on its later days without a checkbox', async () => {
+  const context = await createTestContext();
+  await addTestTask(context, {
+    title: 'Swim',
+    dueDate: '2027-05-11',
+    dueTime: '18:00',
+    repeatRule: { unit: 'day', interval: 4, weekdays: [] },
+  });
+  await renderApp(context);
+
+  await pressButton('Upcoming');
+  await pressButton('Saturday 15 May, 1 open task');
+
+  expect(screen.getByRole('button', { name: 'Swim, Repeats at 18:00' })).toBeOnTheScreen();
+  expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen();
 });
 
 it('keeps a ticked task in the No date section', async () => {

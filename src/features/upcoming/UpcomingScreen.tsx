@@ -1,20 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import type { IsoDate } from '../../domain/dates/isoDate';
 import type { RootScreenProps } from '../../navigation/routes';
-import { listUpcomingTasks } from '../../services/tasks/listUpcomingTasks';
 import { Button } from '../../ui/primitives/Button';
 import { Screen } from '../../ui/primitives/Screen';
 import { ScreenHeader } from '../../ui/primitives/ScreenHeader';
-import { QueryFallback, useServiceQuery, useSession } from '../session';
-import { useAreas } from '../tasks';
+import { QueryFallback, useSession } from '../session';
+import { UpcomingCalendar } from './UpcomingCalendar';
 import { UpcomingList } from './UpcomingList';
+import { useUpcomingPlan } from './useUpcomingPlan';
 
 export function UpcomingScreen({ navigation }: RootScreenProps<'Upcoming'>): ReactElement {
   const today = useSession((state) => state.today);
-  const tasksQuery = useServiceQuery(['upcomingTasks', today], (context) =>
-    listUpcomingTasks(context, today),
-  );
-  const areasQuery = useAreas();
+  const { plan, isError } = useUpcomingPlan(today);
   const [requestedDate, setRequestedDate] = useState<IsoDate>(today);
   const selectedDate = requestedDate > today ? requestedDate : today;
 
@@ -29,15 +26,14 @@ export function UpcomingScreen({ navigation }: RootScreenProps<'Upcoming'>): Rea
           )
         }
       />
-      {tasksQuery.data && areasQuery.data ? (
-        <UpcomingList
-          tasks={tasksQuery.data}
-          areas={areasQuery.data}
-          selectedDate={selectedDate}
-          onSelectDate={setRequestedDate}
-        />
+      {plan ? (
+        <>
+          <UpcomingCalendar plan={plan} selectedDate={selectedDate} onSelectDate={setRequestedDate} />
+          {/* The key returns the list to its top, with the undated tasks collapsed. */}
+          <UpcomingList key={selectedDate} plan={plan} selectedDate={selectedDate} />
+        </>
       ) : (
-        <QueryFallback isError={tasksQuery.isError || areasQuery.isError} />
+        <QueryFallback isError={isError} />
       )}
     </Screen>
   );
