@@ -13,6 +13,7 @@ defineScreenState('empty', openSearch);
 
 for (const [name, query, expectedText] of [
   ['results', 'the', 'Finished'],
+  ['match in the notes', 'customer', '…Link the two customer stories.'],
   ['no results', 'zebra', 'No tasks match'],
   ['longest text', 'quarterly budget '.repeat(13), 'Try a shorter search'],
 ]) {
@@ -22,6 +23,13 @@ for (const [name, query, expectedText] of [
     await expect(page.getByText(expectedText, { exact: true })).toBeVisible();
   });
 }
+
+defineScreenState('loading', async (page) => {
+  await openSearch(page);
+  await changeSettings(page, { storage: 'reads-hang' });
+  await page.getByLabel('Search tasks').fill('budget');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+});
 
 defineScreenState('error', async (page) => {
   await openSearch(page);

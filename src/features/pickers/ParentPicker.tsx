@@ -1,18 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import type { OutlineNode } from '../../domain/outline/outline';
 import type { Task } from '../../domain/tasks/Task';
 import { normalizeForSearch } from '../../domain/text/normalizeText';
 import { listParentOptions } from '../../services/outline/listParentOptions';
 import { ListSheet } from '../../ui/overlays/ListSheet';
-import { BareTextInput } from '../../ui/primitives/BareTextInput';
 import { EmptyState } from '../../ui/primitives/EmptyState';
-import { Icon } from '../../ui/primitives/Icon';
 import { ListRow } from '../../ui/primitives/ListRow';
-import { createThemedStyles } from '../../ui/theme/createThemedStyles';
-import { layout } from '../../ui/theme/layout';
-import { radii } from '../../ui/theme/radii';
-import { spacing } from '../../ui/theme/spacing';
+import { SearchField } from '../../ui/primitives/SearchField';
 import { QueryFallback, useServiceQuery } from '../session';
 import { AreaIcon } from '../tasks';
 import type { PickerProps } from './PickerProps';
@@ -44,7 +38,6 @@ function ParentSheet({
   areaId,
   subtree,
 }: ParentPickerProps): ReactElement {
-  const styles = useStyles();
   const [searchText, setSearchText] = useState('');
   const { data: options, isError } = useServiceQuery(['parentOptions', areaId, subtree?.task.id], (context) =>
     listParentOptions(context, areaId, subtree),
@@ -62,17 +55,7 @@ function ParentSheet({
       title={title}
       onClose={onClose}
       header={
-        <View style={styles.filter}>
-          <Icon name="search" tone="secondary" />
-          <BareTextInput
-            label="Filter tasks"
-            placeholder="Filter tasks"
-            autoCorrect={false}
-            returnKeyType="search"
-            onChangeText={(text) => setSearchText(normalizeForSearch(text))}
-            style={styles.input}
-          />
-        </View>
+        <SearchField label="Filter tasks" onChangeText={(text) => setSearchText(normalizeForSearch(text))} />
       }
       data={
         isFiltered
@@ -109,15 +92,3 @@ function ParentSheet({
     />
   );
 }
-
-const useStyles = createThemedStyles(({ colours }) => ({
-  filter: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.pill,
-    backgroundColor: colours.surfaceRaised,
-  },
-  input: { flex: 1, minHeight: layout.minTouchTarget },
-}));

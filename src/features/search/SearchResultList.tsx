@@ -1,9 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Area } from '../../domain/areas/Area';
 import type { TaskListItem } from '../../domain/tasks/Task';
+import { findExcerpt } from '../../domain/text/findExcerpt';
+import { normalizeForSearch } from '../../domain/text/normalizeText';
 import { SectionLabel } from '../../ui/primitives/SectionLabel';
 import { Typography } from '../../ui/primitives/Typography';
 import { spacing } from '../../ui/theme/spacing';
@@ -12,13 +14,17 @@ import { buildTaskRowItems, GroupedTaskRow, type TaskRowItem } from '../tasks';
 type SearchItem = TaskRowItem | { type: 'section'; key: string };
 
 interface SearchResultListProps {
+  query: string;
   tasks: readonly TaskListItem[];
   areas: readonly Area[];
   hasMore: boolean;
 }
 
-export function SearchResultList({ tasks, areas, hasMore }: SearchResultListProps): ReactElement {
+export function SearchResultList({ query, tasks, areas, hasMore }: SearchResultListProps): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xxl;
+  const listRef = useRef<FlashListRef<SearchItem>>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [query]);
+
   const openTasks = tasks.filter((task) => task.status === 'open');
   const closedTasks = tasks.filter((task) => task.status !== 'open');
   const limitNote = (
@@ -28,12 +34,13 @@ export function SearchResultList({ tasks, areas, hasMore }: SearchResultListProp
   );
   return (
     <FlashList
+      ref={listRef}
       data={[...buildSection('Open', openTasks, areas), ...buildSection('Finished', closedTasks, areas)]}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={({ item }) =>
         item.type === 'task' ? (
-          <GroupedTaskRow item={item} showsArea />
+          <GroupedTaskRow item={item} showsArea notesExcerpt={findNotesExcerpt(item.task, query)} />
         ) : (
           <SectionLabel label={item.key} style={styles.section} />
         )
@@ -45,6 +52,13 @@ export function SearchResultList({ tasks, areas, hasMore }: SearchResultListProp
       contentContainerStyle={{ paddingBottom }}
     />
   );
+}
+
+/** Returns the part of the notes that explains a match, or null when the title holds every word of `query`. */
+function findNotesExcerpt({ title, notes }: TaskListItem, query: string): string | null {
+  const terms = normalizeForSearch(query).split(' ');
+  const termsOutsideTitle = terms.filter((term) => !normalizeForSearch(title).includes(term));
+  return findExcerpt(notes ?? '', termsOutsideTitle);
 }
 
 function buildSection(label: string, tasks: readonly TaskListItem[], areas: readonly Area[]): SearchItem[] {

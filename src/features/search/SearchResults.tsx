@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { searchTasks } from '../../services/tasks/searchTasks';
 import { EmptyState } from '../../ui/primitives/EmptyState';
+import { LoadingState } from '../../ui/primitives/LoadingState';
 import { ScreenScrollView } from '../../ui/primitives/ScreenScrollView';
 import { UserAvatar } from '../avatar';
 import { QueryFallback, useServiceQuery } from '../session';
@@ -16,6 +17,8 @@ export function SearchResults({ query }: { query: string }): ReactElement {
   if (!result || !areasQuery.data)
     return <QueryFallback isError={searchQuery.isError || areasQuery.isError} />;
   if (result.status === 'blank') {
+    // The prompt is the previous query's result while the first search runs.
+    if (searchQuery.isPlaceholderData) return <LoadingState />;
     return (
       <SearchMessage
         icon="search"
@@ -36,7 +39,9 @@ export function SearchResults({ query }: { query: string }): ReactElement {
       />
     );
   }
-  return <SearchResultList tasks={result.tasks} hasMore={result.hasMore} areas={areasQuery.data} />;
+  return (
+    <SearchResultList query={query} tasks={result.tasks} hasMore={result.hasMore} areas={areasQuery.data} />
+  );
 }
 
 /** Stays at the top of the screen, clear of the keyboard. */

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createTestContext } from '../../../tests/helpers/createTestContext';
 import { enterText, pressButton, renderApp } from '../../../tests/helpers/renderApp';
-import { addTaskChain } from '../../../tests/helpers/tasks';
+import { addTaskChain, addTestTask } from '../../../tests/helpers/tasks';
 
 async function submitSearch(query: string) {
   const context = await createTestContext();
   await addTaskChain(context, ['Launch', 'Book the café']);
+  await addTestTask(context, { title: 'Swim', notes: 'Bring a towel' });
   await renderApp(context);
   await pressButton('Search');
   await enterText('Search tasks', query);
@@ -15,6 +16,12 @@ it('shows a match with its area and parent', async () => {
   await submitSearch('cafe');
 
   expect(screen.getByRole('button', { name: 'Book the café, Work, Launch' })).toBeOnTheScreen();
+});
+
+it('quotes the notes when only they match', async () => {
+  await submitSearch('towel');
+
+  expect(screen.getByText('Bring a towel')).toBeOnTheScreen();
 });
 
 it('says when nothing matches', async () => {
