@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import type { AreaFields } from '../../domain/areas/Area';
 import { getAreaNameError } from '../../domain/areas/getAreaNameError';
 import { Avatar } from '../../ui/illustrations/avatar/Avatar';
-import { Button } from '../../ui/primitives/Button';
 import { ListGroup } from '../../ui/primitives/ListGroup';
 import { AreaNameRow } from './AreaNameRow';
 import { OnboardingPage } from './OnboardingPage';
@@ -30,7 +29,7 @@ export function AreasStep({ areas, onChange, onBack, onContinue }: AreasStepProp
       title="Start with three areas"
       message="Every task lives in one. Keep these or rename them. You can add more later."
       renderIllustration={(size) => <Avatar cosmetics={{ hat: 'hat-ranger' }} size={size} />}
-      actions={<Button label="Continue" onPress={submitAreas} />}
+      primaryAction={{ label: 'Continue', onPress: submitAreas }}
       onBack={onBack}
     >
       <ListGroup>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Landscape } from '../../ui/illustrations/landscape/Landscape';
 import { ActionFooter } from '../../ui/primitives/ActionFooter';
+import { Button } from '../../ui/primitives/Button';
 import { Screen } from '../../ui/primitives/Screen';
 import { ScreenHeader } from '../../ui/primitives/ScreenHeader';
 import { ScreenScrollView } from '../../ui/primitives/ScreenScrollView';
@@ -13,7 +14,7 @@ import { StepIndicator } from './StepIndicator';
 
 /** The landscape takes the height that the text, the rows and the buttons leave. */
 const CONTENT_HEIGHT = 480;
-const MIN_LANDSCAPE_HEIGHT = 168;
+const MIN_LANDSCAPE_HEIGHT = 148;
 const ILLUSTRATION_HEIGHT_RATIO = 0.52;
 
 interface OnboardingPageProps {
@@ -21,13 +22,16 @@ interface OnboardingPageProps {
   title: string;
   message: string;
   renderIllustration: (size: number) => ReactNode;
-  actions: ReactNode;
+  primaryAction: { label: string; onPress: () => void };
+  /** Drawn above the primary action, which therefore has the same position on every step. */
+  secondaryButton?: ReactNode;
   onBack?: () => void;
   children: ReactNode;
 }
 
 export function OnboardingPage(props: OnboardingPageProps): ReactElement {
-  const { stepIndex, title, message, renderIllustration, actions, onBack, children } = props;
+  const { stepIndex, title, message, renderIllustration, primaryAction, secondaryButton, onBack, children } =
+    props;
   const { scheme, colours } = useTheme();
   const frame = useSafeAreaFrame();
   const { top } = useSafeAreaInsets();
@@ -48,6 +52,7 @@ export function OnboardingPage(props: OnboardingPageProps): ReactElement {
         <View style={[styles.overlay, { top }]}>
           <ScreenHeader onBack={onBack} />
         </View>
+        <StepIndicator stepIndex={stepIndex} />
         <Typography role="heading" variant="title">
           {title}
         </Typography>
@@ -57,8 +62,8 @@ export function OnboardingPage(props: OnboardingPageProps): ReactElement {
         {children}
       </ScreenScrollView>
       <ActionFooter>
-        <StepIndicator stepIndex={stepIndex} />
-        {actions}
+        {secondaryButton}
+        <Button {...primaryAction} />
       </ActionFooter>
     </Screen>
   );

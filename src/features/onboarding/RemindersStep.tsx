@@ -29,15 +29,13 @@ export function RemindersStep({ areas, onBack }: RemindersStepProps): ReactEleme
       title="A nudge at the right time"
       message="Allow notifications and Inktrail will remind you when a task is due."
       renderIllustration={(size) => <BellIllustration size={size} />}
-      actions={
-        <>
-          <Button label="Turn on reminders" onPress={() => runAction(finishWithReminders)} />
-          <Button
-            label="Not now"
-            variant="text"
-            onPress={() => runAction((context) => completeOnboarding(context, areas))}
-          />
-        </>
+      primaryAction={{ label: 'Turn on reminders', onPress: () => runAction(finishWithReminders) }}
+      secondaryButton={
+        <Button
+          label="Not now"
+          variant="text"
+          onPress={() => runAction((context) => completeOnboarding(context, areas))}
+        />
       }
       onBack={onBack}
     >

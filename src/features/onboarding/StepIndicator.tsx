@@ -18,7 +18,13 @@ export function StepIndicator({ stepIndex }: { stepIndex: number }): ReactElemen
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
-  row: { flexDirection: 'row', alignSelf: 'center', gap: spacing.sm, marginBottom: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignSelf: 'flex-start',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+    marginBottom: spacing.md,
+  },
   dot: {
     width: spacing.sm,
     height: spacing.sm,

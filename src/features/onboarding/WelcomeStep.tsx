@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Avatar } from '../../ui/illustrations/avatar/Avatar';
-import { Button } from '../../ui/primitives/Button';
 import { ListGroup } from '../../ui/primitives/ListGroup';
 import { ListRow } from '../../ui/primitives/ListRow';
 import { RestoreFromExportButton } from '../backup';
@@ -13,12 +12,8 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactEl
       title="Welcome to Inktrail"
       message="The planner that reads your paper lists."
       renderIllustration={(size) => <Avatar cosmetics={{}} expression="happy" size={size} />}
-      actions={
-        <>
-          <Button label="Get started" onPress={onContinue} />
-          <RestoreFromExportButton />
-        </>
-      }
+      primaryAction={{ label: 'Get started', onPress: onContinue }}
+      secondaryButton={<RestoreFromExportButton />}
     >
       <ListGroup>
         <ListRow icon="camera" label="Turn a photo into tasks" />
