@@ -38,7 +38,7 @@ export function RepeatEditor({ rule, anchorDate, dueDate, onChange }: RepeatEdit
         label="Repeat unit"
         options={UNIT_OPTIONS}
         value={rule.unit}
-        onChange={(unit) => onChange({ ...rule, unit, weekdays: [] })}
+        onChange={(unit) => onChange({ ...rule, unit, weekdays: unit === 'week' ? rule.weekdays : [] })}
       />
       <View style={styles.intervalRow}>
         <View style={styles.summary}>

@@ -9,6 +9,7 @@ import { SegmentedControl } from '../../ui/primitives/SegmentedControl';
 import { Typography } from '../../ui/primitives/Typography';
 import { spacing } from '../../ui/theme/spacing';
 import { MAX_HEADER_FONT_SCALE } from '../../ui/theme/textVariants';
+import { useIsSmallScreen } from '../../ui/theme/useIsSmallScreen';
 import { NumberGrid } from './NumberGrid';
 
 const HOURS_PER_DAY = 24;
@@ -52,7 +53,7 @@ export function TimeEditor({ time, uses24HourClock, onChange }: TimeEditorProps)
         </Typography>
         <IconButton icon="plus" label="One minute later" onPress={() => addMinutes(1)} />
       </View>
-      <SectionLabel label="Hour" style={styles.sectionLabel} />
+      <GridLabel label="Hour" />
       <View style={styles.hours}>
         {!uses24HourClock && (
           <SegmentedControl
@@ -69,7 +70,7 @@ export function TimeEditor({ time, uses24HourClock, onChange }: TimeEditorProps)
           onChange={(nextHour) => onChange(createClockTime(nextHour, minute))}
         />
       </View>
-      <SectionLabel label="Minute" style={styles.sectionLabel} />
+      <GridLabel label="Minute" />
       <NumberGrid
         label="Minute"
         options={MINUTE_OPTIONS}
@@ -77,6 +78,16 @@ export function TimeEditor({ time, uses24HourClock, onChange }: TimeEditorProps)
         onChange={(nextMinute) => onChange(createClockTime(hour, nextMinute))}
       />
     </View>
+  );
+}
+
+/** Leaves only a gap on a small screen, where the labels would push the last minutes out of view. */
+function GridLabel({ label }: { label: string }): ReactElement {
+  const isSmallScreen = useIsSmallScreen();
+  return isSmallScreen ? (
+    <View style={styles.gap} />
+  ) : (
+    <SectionLabel label={label} style={styles.sectionLabel} />
   );
 }
 
@@ -95,5 +106,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
   },
   sectionLabel: { paddingTop: spacing.md },
+  gap: { height: spacing.sm },
   hours: { gap: spacing.sm },
 });
