@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { addLongestTask } from '../support/addLongestTask';
 import { changeSettings, openApp } from '../support/app';
 import {
   enterAreaName,
@@ -70,6 +71,11 @@ defineScreenState('all done', async (page) => {
   await openWorkOutline(page, { taskCount: 1 });
   await page.getByRole('checkbox').tap();
   await expect(page.getByText('All done here')).toBeVisible();
+});
+
+defineScreenState('longest text', async (page) => {
+  await openWorkOutline(page, { taskCount: 1 });
+  await addLongestTask(page);
 });
 
 defineScreenState('loading', async (page) => {

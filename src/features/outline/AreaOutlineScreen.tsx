@@ -12,12 +12,17 @@ import { useQuickAddDefaults } from '../quick-add';
 import { QueryFallback, useServiceQuery } from '../session';
 import { OutlineList } from './OutlineList';
 
-export function AreaOutlineScreen({ navigation, route }: AreasScreenProps<'AreaOutline'>): ReactElement {
+/** A link from Task Detail can change `areaId` in place, and the key then resets the screen's state. */
+export function AreaOutlineScreen(props: AreasScreenProps<'AreaOutline'>): ReactElement {
+  return <AreaOutline key={props.route.params.areaId} {...props} />;
+}
+
+function AreaOutline({ navigation, route }: AreasScreenProps<'AreaOutline'>): ReactElement {
   const { areaId } = route.params;
   const { data: summary, isError } = useServiceQuery(['areaSummary', areaId], (context) =>
     getAreaSummary(context, areaId),
   );
-  const { data: collapsedIds } = useServiceQuery(['collapsedTaskIds'], getCollapsedTaskIds);
+  const { data: collapsedIds } = useServiceQuery(['collapsedTaskIds', areaId], getCollapsedTaskIds);
   const [menuArea, setMenuArea] = useState<Area | null>(null);
   const [isListTitleHidden, setIsListTitleHidden] = useState(false);
   useQuickAddDefaults(summary === null ? {} : { areaId });
@@ -31,7 +36,6 @@ export function AreaOutlineScreen({ navigation, route }: AreasScreenProps<'AreaO
     if (isError || !summary || !collapsedIds) return <QueryFallback isError={isError} />;
     return (
       <OutlineList
-        key={summary.area.id}
         summary={summary}
         initialCollapsedIds={collapsedIds}
         onTitleHiddenChange={setIsListTitleHidden}

@@ -18,7 +18,7 @@ export function OutlineEmptyState({ areaId, hasCompletedTasks }: OutlineEmptySta
   return (
     <EmptyState
       title={hasCompletedTasks ? 'All done here' : 'No tasks here yet'}
-      message={hasCompletedTasks ? 'Add whatever comes next.' : 'Start with one, then break it into steps.'}
+      message={hasCompletedTasks ? 'Add whatever comes next.' : 'Add one, then break it into steps.'}
       illustration={<UserAvatar expression={hasCompletedTasks ? 'happy' : 'idle'} />}
       actions={
         <>
