@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { AreaSummary } from '../../services/areas/areaQueries';
+import { layout } from '../../ui/theme/layout';
 import { textVariants } from '../../ui/theme/textVariants';
 import { useTabBarClearance } from '../../ui/theme/useTabBarClearance';
 import { QueryFallback } from '../session';
@@ -74,6 +75,7 @@ export function OutlineList({
             testID="outline-list"
             data={isLoaded ? items : []}
             keyExtractor={getItemKey}
+            drawDistance={layout.listDrawDistance}
             getItemType={(item) => item.type}
             renderItem={renderItem}
             ListHeaderComponent={<OutlineHeader summary={summary} />}

@@ -8,6 +8,7 @@ import { findExcerpt } from '../../domain/text/findExcerpt';
 import { normalizeForSearch } from '../../domain/text/normalizeText';
 import { SectionLabel } from '../../ui/primitives/SectionLabel';
 import { Typography } from '../../ui/primitives/Typography';
+import { layout } from '../../ui/theme/layout';
 import { spacing } from '../../ui/theme/spacing';
 import { buildTaskRowItems, GroupedTaskRow, type TaskRowItem } from '../tasks';
 
@@ -37,6 +38,7 @@ export function SearchResultList({ query, tasks, areas, hasMore }: SearchResultL
       ref={listRef}
       data={[...buildSection('Open', openTasks, areas), ...buildSection('Finished', closedTasks, areas)]}
       keyExtractor={(item) => item.key}
+      drawDistance={layout.listDrawDistance}
       getItemType={(item) => item.type}
       renderItem={({ item }) =>
         item.type === 'task' ? (

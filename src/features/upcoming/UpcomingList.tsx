@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IsoDate } from '../../domain/dates/isoDate';
 import { Button } from '../../ui/primitives/Button';
 import { EmptyState } from '../../ui/primitives/EmptyState';
+import { layout } from '../../ui/theme/layout';
 import { spacing } from '../../ui/theme/spacing';
 import { UserAvatar } from '../avatar';
 import { useQuickAdd } from '../quick-add';
@@ -37,6 +38,7 @@ export function UpcomingList({ plan, selectedDate }: UpcomingListProps): ReactEl
     <FlashList
       data={[...buildUndatedItems(plan, isUndatedExpanded), ...dayItems]}
       keyExtractor={(item) => item.key}
+      drawDistance={layout.listDrawDistance}
       getItemType={(item) => item.type}
       renderItem={({ item }) => (
         <UpcomingListItem item={item} onUndatedExpandedChange={setIsUndatedExpanded} />

@@ -6,6 +6,8 @@ export const layout = {
   controlHeight: 52,
   minRowHeight: 56,
   dividerInset: 52,
+  /** The distance beyond each edge of its viewport within which a task list mounts rows. */
+  listDrawDistance: 168,
   tabBarHeight: 60,
   /** The distance between the tab bar and the bottom safe-area inset. */
   tabBarOffset: 12,
