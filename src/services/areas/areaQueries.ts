@@ -30,10 +30,8 @@ export function listAreas({ database }: ServiceContext): Promise<Area[]> {
 export function listAreaSummaries(context: ServiceContext): Promise<AreaSummary[]> {
   const { today } = getPlannerTime(context);
   return context.database.runQuery(async (executor) => {
-    const summaries: AreaSummary[] = [];
-    for (const area of await selectAreas(executor))
-      summaries.push(await summarizeArea(executor, area, today));
-    return summaries;
+    const areas = await selectAreas(executor);
+    return Promise.all(areas.map((area) => summarizeArea(executor, area, today)));
   });
 }
 
