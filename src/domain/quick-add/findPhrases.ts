@@ -48,7 +48,9 @@ function applyRule(rule: PhraseRule, text: string, reference: ReferenceTime): Ph
 
 /** Of two overlapping phrases, keeps the earlier one, or else the longer one. */
 function removeOverlaps(candidates: readonly Phrase[]): Phrase[] {
-  const sortedCandidates = [...candidates].sort((a, b) => a.start - b.start || b.end - a.end);
+  const sortedCandidates = [...candidates].sort(
+    (first, second) => first.start - second.start || second.end - first.end,
+  );
   const phrases: Phrase[] = [];
   for (const candidate of sortedCandidates) {
     if (candidate.start >= (phrases.at(-1)?.end ?? 0)) phrases.push(candidate);

@@ -36,18 +36,12 @@ export function parseQuickAddText(text: string, options: QuickAddOptions): Quick
   const title = removeMatches(text, phrases);
   if (title === '') return unparsedResult;
 
-  const { typedDate, typedTime, impliedDate, ...details } = phrases.reduce<PhraseValues>(
+  const { typedDate, typedTime, impliedDate, repeatRule, ...details } = phrases.reduce<PhraseValues>(
     (values, phrase) => ({ ...values, ...phrase.values }),
     {},
   );
   const schedule = resolveSchedule(
-    {
-      typedDate,
-      typedTime,
-      impliedDate,
-      repeatRule: details.repeatRule,
-      dayPeriod: findDayPeriod(text, phrases),
-    },
+    { typedDate, typedTime, impliedDate, repeatRule, dayPeriod: findDayPeriod(text, phrases) },
     { now, today, dayStartHour },
   );
   return {

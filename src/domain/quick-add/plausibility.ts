@@ -6,7 +6,7 @@ import type { PhraseContext } from './phraseContext';
 const GOVERNING_WORD = createWordPattern(String.raw`
   an the my our your his their its some any each every other last past next first second third fourth
   \d+(?:st|nd|rd|th) of about re from since to until till til through after with without for at than
-  and or nor & / vs versus per as like called named not is was are were be under sub i we they he she
+  and or nor & / vs versus per as like called named not except but is was are were be under sub i we they he she
   mr mrs ms miss`);
 
 /** Words that start a new part of a sentence, so the preceding phrase does not describe them. */
@@ -19,6 +19,7 @@ const LEADING_PREPOSITION =
 const ALTERNATIVE_PHRASE = new RegExp(`^ +(?:and|to|until|till|through|[&/]) +${MASK}`, 'i');
 const CHANGE_VERB = /\b(?:increase|decrease|reduce|raise|lower|multiply|divide|scale|extend|shorten)\b/i;
 const VALUE_VERB = /\b(?:set(?! up| off)|keep|cap|price|priced|sell|rate|value)\b|\blook $/i;
+const TIME_UNIT = createWordPattern('(?:min|minute|hour|night|evening|day|week|weekend|month)s?');
 const ALTERNATIVE_WORD = createWordPattern('or vs versus');
 /** Verbs whose object can be a day: "Plan next week". */
 const PLANNING_VERB_ONLY = /^\s*(?:plan|organi[sz]e|enjoy) +$/i;
@@ -67,7 +68,9 @@ export function isDetachable(context: PhraseContext): boolean {
   const isPurpose = /^for /i.test(phraseText) && !isNextToSchedule(context);
   const isObject = PLANNING_VERB_ONLY.test(textBefore) && !hasPreposition(context);
   const isAlternative = ALTERNATIVE_WORD.test(nextWord) || ALTERNATIVE_PHRASE.test(textAfter);
-  return !isGoverned && !isPurpose && !isObject && !isAlternative;
+  // "2 days before Friday" is not Friday.
+  const isOffsetBase = /^before /i.test(phraseText) && TIME_UNIT.test(previousWord);
+  return !isGoverned && !isPurpose && !isObject && !isAlternative && !isOffsetBase;
 }
 
 /** True when the phrase is detachable and does not describe the next word, as "Sunday roast" does. */

@@ -24,6 +24,22 @@ it('reads midnight as the end of the typed day', () => {
   });
 });
 
+it.each([
+  ['every Friday at midnight', '2027-05-15', [6]],
+  ['every Tuesday at midnight', '2027-05-12', [3]],
+  ['every Saturday night at 1', '2027-05-16', [0]],
+  ['every 15th at midnight', '2027-05-16', []],
+])('moves "%s" to the calendar date after the typed day', (phrase, dueDate, weekdays) => {
+  expect(parseAt('2027-05-11T09:00', `Submit ${phrase}`)).toMatchObject({
+    dueDate,
+    repeatRule: { weekdays },
+  });
+});
+
+it('keeps the typed weekday of a repeat in the early morning', () => {
+  expect(parseAt('2027-05-11T09:00', 'Bake every Friday 3am').repeatRule?.weekdays).toEqual([5]);
+});
+
 it('reads "this weekend" on a Sunday as that Sunday', () => {
   expect(parseAt('2027-05-16T09:00', 'Swim this weekend').dueDate).toBe('2027-05-16');
 });

@@ -1,10 +1,8 @@
 import { addMonths } from 'date-fns/addMonths';
+import { daysInWeek, monthsInYear } from 'date-fns/constants';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { addDaysToIsoDate, countDaysBetween, type IsoDate, parseIsoDate, toIsoDate } from '../dates/isoDate';
 import type { RepeatRule } from './RepeatRule';
-
-const DAYS_PER_WEEK = 7;
-const MONTHS_PER_YEAR = 12;
 
 /**
  * Returns the first date of the schedule that is on or after both `anchorDate` and `earliestDate`.
@@ -20,7 +18,7 @@ export function getNextOccurrenceDate(rule: RepeatRule, anchorDate: IsoDate, ear
     case 'month':
       return getNextDateByMonths(rule.interval, anchorDate, minDate);
     case 'year':
-      return getNextDateByMonths(rule.interval * MONTHS_PER_YEAR, anchorDate, minDate);
+      return getNextDateByMonths(rule.interval * monthsInYear, anchorDate, minDate);
   }
 }
 
@@ -35,12 +33,12 @@ function getNextDateByWeeks(rule: RepeatRule, anchorDate: IsoDate, minDate: IsoD
   const weekdays = rule.weekdays.length > 0 ? rule.weekdays : [anchorWeekday];
   return weekdays
     .map((weekday) => addDaysToIsoDate(anchorMonday, countDaysSinceMonday(weekday)))
-    .map((dateInAnchorWeek) => getNextDateByDays(rule.interval * DAYS_PER_WEEK, dateInAnchorWeek, minDate))
+    .map((dateInAnchorWeek) => getNextDateByDays(rule.interval * daysInWeek, dateInAnchorWeek, minDate))
     .reduce((earliest, date) => (date < earliest ? date : earliest));
 }
 
 function countDaysSinceMonday(weekday: number): number {
-  return (weekday + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+  return (weekday + daysInWeek - 1) % daysInWeek;
 }
 
 function getNextDateByMonths(intervalMonths: number, anchorDate: IsoDate, minDate: IsoDate): IsoDate {

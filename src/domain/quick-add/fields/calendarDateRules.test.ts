@@ -30,6 +30,8 @@ it.each([
   'File receipt 3 March 2020',
   'Book room on the 3rd floor',
   'Rent Friday the 13th',
+  'Holiday June 3 to 10',
+  'Holiday 3 - 10 June',
   'Revise unit 1/2',
   'Reduce sugar by 1/3',
 ])('leaves "%s" unchanged', (text) => {

@@ -11,6 +11,8 @@ import { isPlausibleDate } from './isPlausibleDate';
 const OPTIONAL_WEEKDAY = `(?:(?<weekday>${WEEKDAY}),? )?`;
 const DAY = String.raw`(?:the )?(?<day>\d{1,2})`;
 const OPTIONAL_YEAR = String.raw`(?:,? (?<year>(?:19|20)\d\d))?`;
+const RANGE_START = new RegExp(String.raw`\b\d\d?${ORDINAL_SUFFIX}? [-–] $`, 'i');
+const RANGE_END = new RegExp(String.raw`^ (?:[-–]|to) \d\d?${ORDINAL_SUFFIX}?(?: |$)`, 'i');
 
 export const CALENDAR_DATE_RULES: readonly PhraseRule[] = [
   {
@@ -21,7 +23,7 @@ export const CALENDAR_DATE_RULES: readonly PhraseRule[] = [
       DATE_PREPOSITION,
     ),
     parseValues: parseMonthNameDate,
-    isPlausible: isPlausibleDate,
+    isPlausible: isPlausibleMonthNameDate,
   },
   {
     // "the first of June"
@@ -41,7 +43,7 @@ export const CALENDAR_DATE_RULES: readonly PhraseRule[] = [
       DATE_PREPOSITION,
     ),
     parseValues: parseMonthNameDate,
-    isPlausible: isPlausibleDate,
+    isPlausible: isPlausibleMonthNameDate,
   },
   {
     // "on the 1st", "Friday 14th"
@@ -95,6 +97,13 @@ function parseOrdinalDate(
 /** Reads the day before the month, unless only the other order is valid. */
 function parseNumericDate({ body = '' }: PhraseGroups, { today }: ReferenceTime): PhraseValues | null {
   return createDateValues(parseFutureDate(body, today, GB));
+}
+
+/** Rejects one end of a range of days: "3 - 10 June", "June 3 to 10". */
+function isPlausibleMonthNameDate(context: PhraseContext): boolean {
+  return (
+    isPlausibleDate(context) && !RANGE_START.test(context.textBefore) && !RANGE_END.test(context.textAfter)
+  );
 }
 
 function isPlausibleOrdinalDate(context: PhraseContext): boolean {

@@ -16,13 +16,22 @@ const DATE_AT_END = new RegExp(
   String.raw`\b(?:${WEEKDAY}|${TOMORROW}|\d\d?${ORDINAL_SUFFIX}? ${MONTH}|${MONTH} \d\d?${ORDINAL_SUFFIX}?)(?: \d{4})? $`,
   'i',
 );
+const TIME_ZONE = /^(?:UTC|GMT|BST|CES?T|[ECMP][SD]?T)$/;
+const RESCHEDULING_VERB = /\b(?:move|change|reschedule|push|shift|switch|postpone)\b/i;
 const CLOCK_WORD = /clock|past|morning|afternoon|evening|night/i;
 
 export function isPlausibleTime(context: PhraseContext): boolean {
   // In "Move the call to Friday 3pm" the time belongs to a date that stays in the title.
   if (DATE_AT_END.test(context.textBefore) && !isNextToSchedule(context)) return false;
+  if (TIME_ZONE.test(context.nextWord)) return false;
   const isMarked = /^(?:at |@)/i.test(context.phraseText) || isNextToSchedule(context);
   return isMarked ? isDetachable(context) : isAdverbialOrLeading(context);
+}
+
+/** In "Move the call from 2pm to 4pm" the two times are not a start and an end. */
+export function isPlausibleTimeRange(context: PhraseContext): boolean {
+  const isChange = / to /i.test(context.phraseText) && RESCHEDULING_VERB.test(context.textBefore);
+  return isPlausibleTime(context) && !isChange;
 }
 
 /** "6p" is a time after a date or "at", and otherwise a price. */

@@ -47,6 +47,8 @@ it.each([
   'Stretch 10 min',
   'Run 5k in 30 minutes',
   'Move review to Friday at 3pm',
+  'Move review from 2pm to 4pm',
+  'Join webinar at 3pm EST',
   'Take tablets 8am, 2pm, 8pm',
 ])('leaves "%s" unchanged', (text) => {
   expect(parseQuickAddText(text, TUESDAY_MORNING)).toStrictEqual({ title: text, matches: [] });

@@ -11,6 +11,7 @@ import {
   isPlausibleNamedTime,
   isPlausibleShortMeridiem,
   isPlausibleTime,
+  isPlausibleTimeRange,
 } from './timePlausibility';
 
 const MAX_AMBIGUOUS_HOUR = 12;
@@ -29,7 +30,7 @@ export const TIME_RULES: readonly PhraseRule[] = [
     `(?:from |between )?(?<rangeStart>${DIGITS}(?:${MERIDIEM})?)${RANGE_SEPARATOR}` +
       String.raw`(?<rangeEnd>${DIGITS}${MERIDIEM}|\d\d?:\d\d)`,
     ({ rangeStart = '', rangeEnd = '' }) => parseClockText(`${rangeStart} - ${rangeEnd}`),
-    isPlausibleTime,
+    isPlausibleTimeRange,
   ),
   // "3pm", "7.30 p.m."
   createRule(

@@ -31,6 +31,8 @@ it.each([
   'Watch Any Given Sunday',
   'Renew monday.com',
   'Move review from Monday to Friday',
+  'Pack 2 days before Friday',
+  'Swim every day except Sunday',
   'Swim mon, wed and fri',
 ])('leaves "%s" unchanged', (text) => {
   expect(parseQuickAddText(text, TUESDAY_MORNING)).toStrictEqual({ title: text, matches: [] });
