@@ -5,6 +5,7 @@ export interface ListItem {
   title: string;
   isDone: boolean;
   hasMarker: boolean;
+  listNumber?: number;
   /** In line heights. Null if the row has a mark or its pixels were not read. */
   blankMarginWidth: number | null;
   isUnderlined: boolean;

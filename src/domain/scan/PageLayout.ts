@@ -29,6 +29,8 @@ export interface PageRow {
   /** The row's fragments from left to right, without `marker`. Never empty. */
   text: string;
   marker: TextMarker | null;
+  /** The value of a marker such as "3.". */
+  listNumber?: number;
   /** Whether the recognizer returned the first token of `text` as a line of its own. */
   isFirstTokenDetached: boolean;
   geometry: RowGeometry | null;

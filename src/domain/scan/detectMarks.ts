@@ -28,8 +28,8 @@ export function detectMarks(layout: PageLayout, crop: MarkerCrop, image: Graysca
   const candidates = measurements.map(({ candidate }) => candidate);
   const medianRowLeft = getMedian(layout.rows.flatMap(({ geometry }) => geometry?.left ?? []));
   const visibleMarks = confirmMarks(candidates, medianRowLeft);
-  const lineCount = measurements.filter(({ hasLineBelow }) => hasLineBelow).length;
-  const isRuledPaper = lineCount > measurements.length * MAX_UNDERLINED_ROW_FRACTION;
+  const underlinedRowCount = measurements.filter(({ hasLineBelow }) => hasLineBelow).length;
+  const isRuledPaper = underlinedRowCount > measurements.length * MAX_UNDERLINED_ROW_FRACTION;
 
   const marksByRow = new Map<PageRow, RowMark>();
   for (const [index, { row, mask, hasLineBelow }] of measurements.entries()) {

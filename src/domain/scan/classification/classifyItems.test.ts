@@ -4,12 +4,19 @@ import type { RowMark } from '../RowMark';
 const getReasons = (...rows: string[]) => parseLines(buildPage(...rows)).map((line) => line.exclusionReason);
 
 describe('headings', () => {
-  it.each(['To do', 'TODO:', 'Shopping list', "Today's tasks", 'Friday 3 May', '2027-01-09', 'Errands:'])(
-    'include %s above a plain list',
-    (title) => {
-      expect(getReasons(title, 'Milk', 'Eggs')).toEqual(['heading', null, null]);
-    },
-  );
+  it.each([
+    'To do',
+    'TODO:',
+    'Shopping list',
+    "Today's tasks",
+    "Sam's to do list",
+    'Friday 3 May',
+    'Monday the 3rd of May',
+    '2027-01-09',
+    'Errands:',
+  ])('include %s above a plain list', (title) => {
+    expect(getReasons(title, 'Milk', 'Eggs')).toEqual(['heading', null, null]);
+  });
 
   it('include an unmarked first row above marked rows', () => {
     expect(getReasons('Garden', '☐ Mow', '☐ Weed')).toEqual(['heading', null, null]);
@@ -45,6 +52,10 @@ describe('headings', () => {
 
   it('exclude a task that mentions a day', () => {
     expect(getReasons('Friday gym', 'Milk')).toEqual([null, null]);
+  });
+
+  it("exclude someone's list below the first row", () => {
+    expect(getReasons('Milk', "Dad's shopping list")).toEqual([null, null]);
   });
 
   it('exclude the only row of a page', () => {

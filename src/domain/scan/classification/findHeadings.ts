@@ -15,7 +15,8 @@ const MIN_MARKED_FRACTION = 0.6;
 
 /** Applied after `removeDates`, which leaves "'s tasks" of "Today's tasks". */
 const LIST_NAME =
-  /^\W*(s )?((my|daily|weekly) )?((things )?to[- ]?do'?s?( list)?|tasks|notes|agenda|(this|next) week|(check|task |shopping |grocery |packing )?list)( for)?[\s\d.,:!-]*$/iu;
+  /^\W*(s )?((my|our|daily|weekly|weekend) )?((things )?to[- ]?do'?s?( list)?|tasks|notes|agenda|(this|next) week|(check|task |shopping |grocery |packing )?list)( for)?[\s\d.,:!-]*$/iu;
+const POSSESSIVE_PREFIX = /^\p{L}+['’]s /iu;
 
 interface PageStyle {
   isMarkedList: boolean;
@@ -35,11 +36,10 @@ export function findHeadings(items: readonly ListItem[]): Set<ListItem> {
     isSectionHeading(item, items[index - 1], items[index + 1], style),
   );
   if (isPageTitle(firstItem, bodyItems, style)) headings.push(firstItem);
-  // A stray stroke in front of "To do" can pass for a bullet.
-  return new Set(headings.filter((item) => !item.hasMarker || (item === firstItem && isListName(item))));
+  return new Set(headings.filter((item) => !item.hasMarker));
 }
 
-function isListName({ title }: ListItem): boolean {
+function isListName(title: string): boolean {
   return LIST_NAME.test(removeDates(title));
 }
 
@@ -49,7 +49,7 @@ function isSectionHeading(
   nextItem: ListItem | undefined,
   style: PageStyle,
 ): boolean {
-  if (isDate(item.title) || isListName(item)) return true;
+  if (isDate(item.title) || isListName(item.title)) return true;
   // A label above indented items is their parent task.
   if (!nextItem || isIndentedUnder(nextItem, item)) return false;
   if (item.title.endsWith(':')) return true;
@@ -74,5 +74,7 @@ function isPageTitle(item: ListItem, bodyItems: readonly ListItem[], style: Page
     (bodyItem) => !bodyItem.hasMarker && !isIndentedUnder(bodyItem, item),
   );
   const isOnlyLabel = style.isMarkedList && !hasUnmarkedSibling && isLabelAbove(item, bodyItems[0]);
-  return item.isUnderlined || isLarge || isCentred || isOnlyLabel;
+  // Further down the page, "Dad's shopping list" is a task.
+  const isOwnedListName = isListName(item.title.replace(POSSESSIVE_PREFIX, ''));
+  return isOwnedListName || item.isUnderlined || isLarge || isCentred || isOnlyLabel;
 }

@@ -14,6 +14,18 @@ it('ignores a margin that drifts', () => {
   expect(getDepths('Milk', ' Eggs', '  Bread', '   Rice')).toEqual([0, 0, 0, 0]);
 });
 
+it('ignores a ragged margin', () => {
+  expect(getDepths('Milk', '  Eggs', ' Bread', 'Rice')).toEqual([0, 0, 0, 0]);
+});
+
+it('nests an unnumbered item between consecutive numbers', () => {
+  expect(getDepths('1. Pack', '   Boots', '2. Book')).toEqual([0, 1, 0]);
+});
+
+it('does not indent an item whose number was dropped', () => {
+  expect(getDepths('1. Pack', '   Shop', '3. Book')).toEqual([0, 0, 0]);
+});
+
 it('does not indent an item whose marker was dropped', () => {
   expect(getDepths('[ ] Milk', '    Eggs', '[ ] Bread')).toEqual([0, 0, 0]);
 });

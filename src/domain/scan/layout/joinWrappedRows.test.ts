@@ -16,7 +16,19 @@ it('joins the rest of an unfinished phrase in a plain list', () => {
   ]);
 });
 
-it('joins a capitalized row when the pixels show no marker in front of it', () => {
+it('joins a lower-case row to a long sentence in a plain list', () => {
+  expect(parseTitles(buildPage('Take the old paint tins down', 'to the tip'))).toEqual([
+    'Take the old paint tins down to the tip',
+  ]);
+});
+
+it('joins a capitalised row to an unfinished phrase in a marked list', () => {
+  expect(parseTitles(buildPage('- Email the school and', '  Mrs Jones'))).toEqual([
+    'Email the school and Mrs Jones',
+  ]);
+});
+
+it('joins a capitalised row when the pixels show no marker in front of it', () => {
   const page = buildPage('[ ] Book the night train', '    Paris to Vienna');
 
   expect(parseTitles(page, buildAbsentMarks(4))).toEqual(['Book the night train Paris to Vienna']);
@@ -29,7 +41,7 @@ it('does not join a row with ink at the position of its marker', () => {
 });
 
 it.each([
-  ['a capitalized row whose marker may have been dropped', ['- Renew the car insurance', '  Pay rent']],
+  ['a capitalised row whose marker may have been dropped', ['- Renew the car insurance', '  Pay rent']],
   ['a row that had room on the row above', ['- Milk', '  eggs', '- Renew the car insurance']],
   ['the rows of a plain lower-case list', ['renew the car insurance', 'pay rent']],
   ['an open item to a ticked one in a plain list', ['✓ Renew the car insurance', '  pay rent']],

@@ -1,6 +1,7 @@
 import { MAX_TITLE_LENGTH } from '../../tasks/Task';
 import type { ClassifiedItem } from '../classification/classifyItems';
 import { hasOpenMarkers, type ListItem } from '../ListItem';
+import { startsWithLowerCase } from '../textPatterns';
 import { getMedianRowPitch, getRowPitch } from './spacing';
 
 // In line heights.
@@ -14,13 +15,11 @@ const MAX_ROW_PITCH = 2;
 const MAX_PITCH_RATIO = 1.4;
 /** The right margin of handwriting is ragged, so a row counts as full at this fraction of the widest. */
 const MIN_FULL_ROW_FRACTION = 0.75;
-const MIN_FULL_ROW_CHARACTER_COUNT = 12;
 const MIN_BLANK_INDENT_FRACTION = 0.85;
 
 const UNFINISHED_PHRASE = /([,&+]|\b(and|or|the|to|for|of|with|about|from))$/u;
-/** Capitalized, with at least six words. */
+/** Capitalised, with at least six words. */
 const LONG_SENTENCE = /^\p{Lu}\S*( \S+){5}/u;
-const LOWER_CASE_START = /^\(?\p{Ll}/u;
 const UPPER_CASE_START = /^\p{Lu}/u;
 
 interface PageStyle {
@@ -60,9 +59,11 @@ function measurePageStyle(rows: readonly ListItem[]): PageStyle {
 function continuesTitle(row: ClassifiedItem, item: ClassifiedItem, style: PageStyle): boolean {
   if (row.hasMarker || row.exclusionReason || item.exclusionReason) return false;
   if (item.title.length + row.title.length >= MAX_TITLE_LENGTH) return false;
-  const isLowerCase = LOWER_CASE_START.test(row.title);
-  if (isLowerCase && (UNFINISHED_PHRASE.test(item.title) || LONG_SENTENCE.test(item.title))) return true;
+  const isLowerCase = startsWithLowerCase(row.title);
+  const isUnfinished = UNFINISHED_PHRASE.test(item.title);
+  if (isLowerCase && (isUnfinished || LONG_SENTENCE.test(item.title))) return true;
   if (!item.hasMarker || !style.hasOpenMarkers || !row.geometry || !item.geometry) return false;
+  if (isUnfinished) return true;
 
   // Recognizers often drop a marker, so its absence counts only where the pixels show blank paper.
   if (row.blankMarginWidth === null) return isLowerCase && UPPER_CASE_START.test(item.title);
@@ -87,7 +88,6 @@ function isWrapPosition(row: ListItem, previousRow: ListItem, style: PageStyle):
     geometry.left >= previous.left - MAX_TEXT_OFFSET &&
     geometry.left <= previous.textLeft + MAX_TEXT_OFFSET &&
     previousWidth >= MIN_FULL_ROW_WIDTH &&
-    previousRow.title.length >= MIN_FULL_ROW_CHARACTER_COUNT &&
     previousWidth + firstWordWidth >= availableWidth * MIN_FULL_ROW_FRACTION
   );
 }

@@ -1,8 +1,8 @@
 import type { ListItem } from '../ListItem';
 import { getMedian } from '../statistics';
 
-/** In line heights. The left margin of handwriting varies by less. */
-const MIN_CHILD_INDENT = 0.9;
+/** In line heights. The left margin of handwriting usually varies by less. */
+export const MIN_CHILD_INDENT = 0.9;
 
 /**
  * Returns how many line heights `item` starts to the right of `reference`, or 0 if they share no column.
@@ -11,6 +11,11 @@ const MIN_CHILD_INDENT = 0.9;
 export function getIndent({ geometry }: ListItem, { geometry: reference }: ListItem): number {
   if (!geometry || geometry.columnIndex !== reference?.columnIndex) return 0;
   return Math.min(geometry.left - reference.left, geometry.textLeft - reference.textLeft);
+}
+
+/** Like `getIndent`, but compares only where the two rows start. */
+export function getLeftOffset({ geometry }: ListItem, { geometry: reference }: ListItem): number {
+  return geometry && geometry.columnIndex === reference?.columnIndex ? geometry.left - reference.left : 0;
 }
 
 export function isIndentedUnder(item: ListItem, parent: ListItem): boolean {

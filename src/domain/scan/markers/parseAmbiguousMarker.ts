@@ -9,10 +9,10 @@ export interface AmbiguousMarker {
 /** What recognizers return for a drawn mark. Each can also begin a title: "D batteries", "3-day pass". */
 const AMBIGUOUS_PATTERNS: readonly (readonly [TextMarker, RegExp])[] = [
   ['done', /^[xv]( |$)/iu],
-  ['box', /^([0OoDQUMB&¥®©@Øø口日回区囗十]|[LCO0(|][JI1l]|[CO0][O0]|\[\S{1,2}\]?)( |$)/u],
+  ['box', /^([0OoDQUMB&¥®©@Øø]|[LCO0(|][JI1l]|[CO0][O0]|\[\S{1,2}\]?)( |$)/u],
   ['box', /^\[(?!.*\])/u],
-  ['number', /^\d{1,2} ?[-–](?! ?\d) ?/u],
-  ['bullet', /^([-–—]+ ?|[.>»«+°~=_|¢]+(?!\d) ?|e )/u],
+  ['number', /^(\d{1,2} ?[-–:,](?! ?\d) ?|[a-z]\. (?!\d))/u],
+  ['bullet', /^([-–—]+ ?|[.>»«+°~=_|]+(?!\d) ?)/u],
 ];
 
 /** Returns the reading of `text` in which its prefix is a marker. The rest of the page decides whether it is. */

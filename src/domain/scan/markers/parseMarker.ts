@@ -2,6 +2,7 @@ export type TextMarker = 'done' | 'box' | 'number' | 'bullet';
 
 interface ParsedText {
   marker: TextMarker | null;
+  listNumber?: number;
   text: string;
 }
 
@@ -11,11 +12,12 @@ const MARKER_PATTERNS: readonly (readonly [TextMarker, RegExp])[] = [
   ['box', /^([☐□▢◻◽⬜❏❐❑❒○◯〇⚪]\uFE0F?|[[(][ _]*[\])])/u],
   // A box read as one square bracket and another character: "[J", "[_", "L]".
   ['box', /^(\[[^\s\]]?[|)J]?|[^\s[]?_?\])(?= |$)(?![^[]*\])/u],
-  ['number', /^(\d{1,3}[.)](?!\d)\)?|\(\d{1,2}\)|\(?[a-z]\)|[①-⑳])/u],
-  ['bullet', /^([-=]+>|[-–—](?![\d>])|[•·∙●◦▪■‣⁃*★☆→⇒➔➜➤►▶↳]|[>»+.](?= |$))/u],
+  ['number', /^(\d{1,3} ?[.)](?!\d)\)?|\(\d{1,2}\)|\(?[a-z]\)|[①-⑳])/u],
+  ['bullet', /^([-=]+>|[-‐–—−](?![\d>])|[•·∙●◦▪■◆◇‣⁃*★☆✦→⇒➔➜➢➤►▶↳]|[>»+.](?= |$))/u],
 ];
 
 const TRAILING_TICK = /([☑✓✔✅]\uFE0F?|\[x\])$/iu;
+const LIST_NUMBER = /^\(?(\d+) ?[.)]/u;
 
 /** Allows for "1. - [x] Title". */
 const MAX_MARKER_COUNT = 3;
@@ -31,5 +33,7 @@ export function parseMarker(rowText: string): ParsedText {
     markers.add(marker);
     text = text.replace(pattern, '').trimStart();
   }
-  return { marker: MARKER_PATTERNS.find(([marker]) => markers.has(marker))?.[0] ?? null, text };
+  const specificMarker = MARKER_PATTERNS.find(([marker]) => markers.has(marker))?.[0] ?? null;
+  const numberMatch = markers.has('number') ? LIST_NUMBER.exec(rowText) : null;
+  return { marker: specificMarker, listNumber: numberMatch ? Number(numberMatch[1]) : undefined, text };
 }

@@ -30,6 +30,32 @@ describe('from text alone', () => {
     expect(resolveFirstRow([title, ...PLAIN_ROWS])).toMatchObject({ title, isDone: false });
   });
 
+  it.each(['V belt', 'M & S voucher', '3-day pass'])(
+    'keeps %s in a marked list of capitalised titles',
+    (title) => {
+      expect(resolveFirstRow([title, ...BOX_ROWS])).toMatchObject({ title, isDone: false });
+    },
+  );
+
+  it('keeps a first letter in a list of two such titles', () => {
+    expect(resolveFirstRow(['O rings', 'B vitamins'])?.title).toBe('O rings');
+  });
+
+  it.each([
+    ['misread boxes', ['D eggs', 'O bread']],
+    ['box glyphs', ['☐ eggs', '☐ bread']],
+  ])('takes a letter for a marker in a lower-case list with %s', (_, rows) => {
+    expect(resolveFirstRow(['D milk', ...rows])?.title).toBe('milk');
+  });
+
+  it.each([
+    ['a. Sand', 'b. Paint'],
+    ['1: Sand', '2: Paint'],
+    ['1, Sand', '2. Paint'],
+  ])('removes the label of %s above %s', (firstRow, secondRow) => {
+    expect(resolveFirstRow([firstRow, secondRow])?.title).toBe('Sand');
+  });
+
   it('takes a letter that was recognized separately for a marker', () => {
     expect(resolveFirstRow(['V  Milk', ...PLAIN_ROWS])).toMatchObject({ title: 'Milk', isDone: true });
   });
