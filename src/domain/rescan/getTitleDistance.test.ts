@@ -21,6 +21,12 @@ it.each([
 it.each([
   ['Call the dentist', 'Call the dentst', 1],
   ['Make sandwiches', 'Make sondwiches', 1],
+  ['Water the plants', 'Watr the plants', 1],
+  ['Walk the dog', 'Walk the dag', 1],
+  ['Feed the fish', 'Feecl the fish', 1],
+  ['Pay the gas bill', 'Pay the 9as bill', 1],
+  ['Sort the recycling', 'Sortthe recycing', 1],
+  ['WALK THE DOG', 'WALK THE DAG', 1],
   ['Return library books', 'Refurn librory books', 2],
   ['Collect prescription', 'Collect prescrptian', 2],
 ])('tolerates "%s" misread as "%s"', (first, second, editDistance) => {
@@ -37,6 +43,12 @@ it.each([
   ['Import the contacts', 'Export the contacts'],
   ['Buy milk', 'Buy milk powder'],
   ['Butter', 'Batter'],
+  ['Buy pears', 'Buy peas'],
+  ['Wash the car', 'Wash the cat'],
+  ['Buy ham for the party', 'Buy rum for the party'],
+  ['Ask Dan about the keys', 'Ask Don about the keys'],
+  ['Buy vitamin C tablets', 'Buy vitamin E tablets'],
+  ['Buy vitamin tablets', 'Buy vitamin D tablets'],
   ['???', '!!!'],
 ])('tells "%s" from "%s"', (first, second) => {
   expect(getDistance(first, second)).toBeNull();
@@ -45,6 +57,8 @@ it.each([
 it.each([
   ['1.5 kg flour', '15 kg flour'],
   ['Read pages 1-25', 'Read pages 12-5'],
+  ['Set the alarm for 6am', 'Set the alarm for 8am'],
+  ['Pay the builder 100', 'Pay the builder lOOO'],
   ['Watch episode1', 'Watch episode5'],
 ])('tells the numbers in "%s" from those in "%s"', (first, second) => {
   expect(getDistance(first, second)).toBeNull();

@@ -1,35 +1,49 @@
-import { distance } from 'fastest-levenshtein';
-import type { KeyWord, TitleKey } from './createTitleKey';
+import type { TitleKey, WordKey } from './createTitleKey';
+import { getWordDistance } from './getWordDistance';
 
-/** In a shorter word, one edit usually makes another word: milk and silk, Maria and Marta. */
-const MIN_LENGTH_FOR_ONE_EDIT = 6;
-const MIN_LENGTH_FOR_TWO_EDITS = 12;
-const MAX_EDITS_PER_CHARACTER = 0.15;
+const MAX_ERRORS_PER_CHARACTER = 0.15;
+/** In characters without spaces. "Buy pears" and "Buy peas" are shorter, and are different tasks. */
+const MIN_LONG_TITLE_LENGTH = 10;
 
-/** Returns the edit distance of two titles, or null when misreading is unlikely to explain it. */
+/** Returns the number of recognition errors between two titles, or null when they are different tasks. */
 export function getTitleDistance(first: TitleKey, second: TitleKey): number | null {
   if (first.text === second.text) return first.text === '' ? null : 0;
-  if (first.words.length !== second.words.length) return null;
+  if (first.numbers && second.numbers && first.numbers !== second.numbers) return null;
 
-  let editDistance = 0;
-  for (let index = 0; index < first.words.length; index += 1) {
-    const firstWord = first.words[index];
-    const secondWord = second.words[index];
-    const wordDistance = firstWord && secondWord ? getWordDistance(firstWord, secondWord) : null;
-    if (wordDistance === null) return null;
-    editDistance += wordDistance;
-  }
+  const extraWordCount = first.words.length - second.words.length;
+  const firstWords = extraWordCount === 1 ? joinSplitWord(first.words, second.words) : first.words;
+  const secondWords = extraWordCount === -1 ? joinSplitWord(second.words, first.words) : second.words;
+  if (firstWords.length !== secondWords.length) return null;
+
   const length = Math.max(first.text.length, second.text.length);
-  return editDistance <= length * MAX_EDITS_PER_CHARACTER ? editDistance : null;
+  let errorCount = 0;
+  for (let index = 0; index < firstWords.length; index += 1) {
+    const firstWord = firstWords[index];
+    const secondWord = secondWords[index];
+    if (!firstWord || !secondWord || firstWord.text === secondWord.text) continue;
+    const wordDistance = getWordDistance(firstWord, secondWord, length >= MIN_LONG_TITLE_LENGTH);
+    if (wordDistance === null) return null;
+    errorCount += wordDistance;
+  }
+  return errorCount <= length * MAX_ERRORS_PER_CHARACTER ? errorCount : null;
 }
 
-function getWordDistance(first: KeyWord, second: KeyWord): number | null {
-  if (first.text === second.text) return 0;
-  const length = Math.max(first.writtenLength, second.writtenLength);
-  if (length < MIN_LENGTH_FOR_ONE_EDIT || first.hasDigit || second.hasDigit) return null;
-
-  const maxDistance = length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
-  if (Math.abs(first.text.length - second.text.length) > maxDistance) return null;
-  const wordDistance = distance(first.text, second.text);
-  return wordDistance <= maxDistance ? wordDistance : null;
+/** Joins the two `words` that are one in `otherWords`, because a recognizer may drop or add a space. */
+function joinSplitWord(words: readonly WordKey[], otherWords: readonly WordKey[]): readonly WordKey[] {
+  for (const [index, otherWord] of otherWords.entries()) {
+    const prefix = words[index];
+    const suffix = words[index + 1];
+    // A single letter is a label, which must not pass for an extra letter of its neighbour.
+    if (!prefix || !suffix || prefix.writtenLength === 1 || suffix.writtenLength === 1) continue;
+    const writtenLength = prefix.writtenLength + suffix.writtenLength;
+    if (Math.abs(writtenLength - otherWord.writtenLength) > 1) continue;
+    const joinedWord = {
+      text: prefix.text + suffix.text,
+      writtenLength,
+      hasDigit: prefix.hasDigit || suffix.hasDigit,
+      isName: prefix.isName || suffix.isName,
+    };
+    return [...words.slice(0, index), joinedWord, ...words.slice(index + 2)];
+  }
+  return words;
 }

@@ -7,6 +7,13 @@ function isOption(text: string, candidate: MatchCandidate) {
   return findMatchOptions(matchIndex, text, time).length > 0;
 }
 
+it.each(['Watr the plnts', 'Waterr the plannts', 'Woter fhe plants'])(
+  'finds a task misread as "%s"',
+  (text) => {
+    expect(isOption(text, buildCandidate('Water the plants'))).toBe(true);
+  },
+);
+
 it('finds a task that kept the time in its title', () => {
   expect(isOption('Call dentist 3pm', buildCandidate('Call dentist 3pm'))).toBe(true);
 });
