@@ -3,13 +3,10 @@ import type { SamplePageId } from '../../dev/sample-pages/samplePages';
 import { type AppSettings, changeSettings, openApp } from '../support/app';
 import { defineScreenState } from '../support/defineScreenState';
 import { pickPhotoFile, pickSamplePage } from '../support/photoLibrary';
+import { tapButton } from '../support/tapButton';
 import { expect } from '../support/test';
 
 const RECOGNITION_TIMEOUT = { timeout: 45_000 };
-
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
 
 async function openScan(page: Page, settings: AppSettings = {}) {
   await openApp(page, { sample: 1, ...settings });
@@ -38,6 +35,11 @@ defineScreenState('camera', async (page) => {
 
 defineScreenState('camera denied', async (page) => {
   await openScan(page, { cameraPermission: 'denied' });
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+});
+
+defineScreenState('camera blocked', async (page) => {
+  await openScan(page, { cameraPermission: 'blocked' });
   await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
 });
 
@@ -95,6 +97,30 @@ defineScreenState('review of a rescan', async (page) => {
   await recognizeSamplePage(page, 'project-updated');
   await expect(page.getByRole('alert')).toBeHidden();
   await expect(page.getByText('Already done in Work')).toBeVisible();
+});
+
+defineScreenState('review with nothing new', async (page) => {
+  await openReview(page, 'project');
+  await tapButton(page, /^Import/);
+  await tapButton(page, 'Scan');
+  await recognizeSamplePage(page, 'project');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await expect(page.getByText('Nothing new on this page')).toBeVisible();
+});
+
+defineScreenState('review of an illegible page', async (page) => {
+  await page.setContent('<pre style="font: 64px/2 sans-serif">4 N 1 = 25 ce\nE = Ls 30 a MN</pre>');
+  const buffer = await page.screenshot();
+  await openScan(page);
+  await tapButton(page, 'Choose from photos');
+  await pickPhotoFile(page, { name: 'list.png', mimeType: 'image/png', buffer });
+  await expect(page.getByText('This page was hard to read')).toBeVisible(RECOGNITION_TIMEOUT);
+});
+
+defineScreenState('review of more than 100 lines', async (page) => {
+  await openScan(page, { recognizer: '100-lines' });
+  await tapButton(page, 'Take photo');
+  await expect(page.getByText('4 lines left out')).toBeVisible(RECOGNITION_TIMEOUT);
 });
 
 defineScreenState('review with suggestions and a long line', async (page) => {

@@ -12,7 +12,12 @@ import type { PaywallState } from './usePaywall';
 
 const LEGAL_ROUTE_NAMES = ['Terms', 'Privacy'] as const;
 
-export function PaywallFooter({ paywall }: { paywall: PaywallState }): ReactElement {
+interface PaywallFooterProps {
+  paywall: PaywallState;
+  hasDivider: boolean;
+}
+
+export function PaywallFooter({ paywall, hasDivider }: PaywallFooterProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const { plans, selectedPlan, outcome, activeRequest, startPurchase, startRestore } = paywall;
   const banner = outcome && <OutcomeBanner outcome={outcome} />;
@@ -25,14 +30,14 @@ export function PaywallFooter({ paywall }: { paywall: PaywallState }): ReactElem
 
   if (plans?.length === 0) {
     return (
-      <ActionFooter>
+      <ActionFooter hasDivider={hasDivider}>
         {banner}
         <Button {...restoreProps} variant="secondary" />
       </ActionFooter>
     );
   }
   return (
-    <ActionFooter>
+    <ActionFooter hasDivider={hasDivider}>
       {banner}
       {selectedPlan && (
         <Typography variant="footnote" tone="secondary" align="center">

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { RootScreenProps } from '../../navigation/routes';
-import { Divider } from '../../ui/primitives/Divider';
 import { Screen } from '../../ui/primitives/Screen';
 import { spacing } from '../../ui/theme/spacing';
 import { useIsTextLarge } from '../../ui/theme/useIsTextLarge';
@@ -21,7 +20,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const isCompact = useSafeAreaFrame().height < MIN_REGULAR_HEIGHT;
   // With large text, a fixed footer would leave no room for the plans.
   const isFooterFixed = !useIsTextLarge();
-  const footer = <PaywallFooter paywall={paywall} />;
+  const footer = <PaywallFooter paywall={paywall} hasDivider={isFooterFixed && isCompact} />;
   return (
     <Screen edges={[]}>
       <PaywallHeader isCompact={isCompact} onClose={() => navigation.goBack()} />
@@ -38,7 +37,6 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
         </View>
         {!isFooterFixed && footer}
       </ScrollView>
-      {isFooterFixed && isCompact && <Divider />}
       {isFooterFixed && footer}
     </Screen>
   );

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { formatIsoDate } from '../../domain/dates/dateLabels';
 import { FREE_IMPORTS_PER_MONTH } from '../../domain/quota/importQuota';
 import type { PaywallReason } from '../../navigation/routes';
-import { getImportQuota } from '../../services/scan/getImportQuota';
 import { Typography } from '../../ui/primitives/Typography';
 import { spacing } from '../../ui/theme/spacing';
-import { useServiceQuery } from '../session';
+import { useImportQuota } from './useImportQuota';
 
 const REASON_MESSAGES: Record<PaywallReason, string> = {
   quota: `You’ve used this month’s ${FREE_IMPORTS_PER_MONTH} free imports.`,
@@ -17,7 +16,7 @@ const REASON_MESSAGES: Record<PaywallReason, string> = {
 };
 
 export function PaywallTitle({ reason }: { reason: PaywallReason }): ReactElement {
-  const { data: quota } = useServiceQuery(['importQuota'], getImportQuota);
+  const quota = useImportQuota();
   return (
     <View style={styles.titles}>
       <Typography role="heading" variant="title" align="center">

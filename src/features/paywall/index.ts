@@ -1,3 +1,4 @@
 export { PaywallScreen } from './PaywallScreen';
 export { RestorePurchasesRow } from './RestorePurchasesRow';
+export { useImportQuota } from './useImportQuota';
 export { useRequirePro } from './useRequirePro';

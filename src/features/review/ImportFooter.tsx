@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { filterByOutcome } from '../../domain/review/lineOutcome';
 import { ActionFooter } from '../../ui/primitives/ActionFooter';
 import { Button } from '../../ui/primitives/Button';
+import { useImportQuota } from '../paywall';
 import { formatImportAction, formatImportCost } from './reviewLabels';
 import { useReviewState } from './reviewStore';
 import { useImport } from './useImport';
-import { useImportQuota } from './useImportQuota';
 
 export function ImportFooter(): ReactElement {
   const createCount = useReviewState((state) => filterByOutcome(state.lines, 'create').length);
@@ -16,7 +16,7 @@ export function ImportFooter(): ReactElement {
   const isEmpty = createCount + completeCount === 0;
   const costCaption = quota ? formatImportCost(quota.remainingCount) : undefined;
   return (
-    <ActionFooter caption={isEmpty ? 'Keep at least one line to import' : costCaption}>
+    <ActionFooter hasDivider caption={isEmpty ? 'Keep at least one line to import' : costCaption}>
       <Button
         label={formatImportAction(createCount, completeCount)}
         isDisabled={isEmpty}

@@ -4,6 +4,7 @@ import { formatRelativeDate } from '../../domain/dates/dateLabels';
 import { Chip } from '../../ui/primitives/Chip';
 import { Typography } from '../../ui/primitives/Typography';
 import { spacing } from '../../ui/theme/spacing';
+import { useIsSmallScreen } from '../../ui/theme/useIsSmallScreen';
 import { AreaChip, AreaPicker, DatePicker } from '../pickers';
 import { useSession } from '../session';
 import { useAreas } from '../tasks';
@@ -11,6 +12,7 @@ import { useReviewActions, useReviewState } from './reviewStore';
 
 /** The area and the date that the new tasks get. */
 export function ImportTarget(): ReactElement {
+  const isSmallScreen = useIsSmallScreen();
   const today = useSession((state) => state.today);
   const areaId = useReviewState((state) => state.areaId);
   const dueDate = useReviewState((state) => state.dueDate);
@@ -21,9 +23,11 @@ export function ImportTarget(): ReactElement {
 
   return (
     <View style={styles.row}>
-      <Typography variant="bodySmall" tone="secondary">
-        Add to
-      </Typography>
+      {!isSmallScreen && (
+        <Typography variant="bodySmall" tone="secondary" style={styles.label}>
+          Add to
+        </Typography>
+      )}
       {area && <AreaChip area={area} onPress={() => setOpenPicker('area')} />}
       <Chip
         label={dateLabel}
@@ -54,6 +58,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
-    paddingLeft: spacing.xs,
   },
+  label: { paddingLeft: spacing.xs },
 });

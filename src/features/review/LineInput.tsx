@@ -1,6 +1,5 @@
 import { type ComponentRef, type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
-import { setLineTitle } from '../../domain/review/lineEdits';
 import { isLineKept } from '../../domain/review/lineOutcome';
 import type { ReviewLine } from '../../domain/review/Review';
 import { BareTextInput } from '../../ui/primitives/BareTextInput';
@@ -27,17 +26,12 @@ export function LineInput({
   cursorIndex,
   onCursorChange,
 }: LineInputProps): ReactElement {
-  const { activateLine, editLine, splitLine } = useReviewActions();
+  const { activateLine, setLineText, splitLine } = useReviewActions();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
 
   useEffect(() => {
     if (isActive) inputRef.current?.focus();
   }, [isActive]);
-
-  function changeText(text: string): void {
-    editLine(line.id, (current, context) => setLineTitle(current, text.replaceAll('\n', ' '), context));
-    if (text.includes('\n')) splitLine(line.id, text.indexOf('\n'));
-  }
 
   return (
     <BareTextInput
@@ -51,7 +45,7 @@ export function LineInput({
       scrollEnabled={false}
       submitBehavior="submit"
       onFocus={() => activateLine(line.id)}
-      onChangeText={changeText}
+      onChangeText={(text) => setLineText(line.id, text)}
       onSelectionChange={({ nativeEvent }) => onCursorChange(nativeEvent.selection.start)}
       onSubmitEditing={() => splitLine(line.id, cursorIndex)}
       style={[styles.input, line.isDone && styles.doneInput]}

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { isReadingLegible } from '../../domain/review/isReadingLegible';
+import { isLineKept } from '../../domain/review/lineOutcome';
 import { MAX_CHECKLIST_LINE_COUNT } from '../../domain/scan/Checklist';
 import { formatCount } from '../../domain/text/formatCount';
 import { Banner } from '../../ui/primitives/Banner';
@@ -9,12 +11,18 @@ import { useReviewStore } from './reviewStore';
 /** Describes the page as it was scanned, so an edit never moves the list. */
 export function ReviewBanners(): ReactElement {
   const { lines, omittedLineCount } = useReviewStore().getInitialState();
+  const hasMatches = lines.some((line) => line.match);
+  const matchMessage = lines.some(isLineKept)
+    ? 'Some of these are already in your plan, so they won’t be added twice.'
+    : 'Nothing new on this page. Your plan is already up to date.';
   return (
     <>
-      {lines.some((line) => line.match) && (
+      {hasMatches && <Banner icon="link" message={matchMessage} style={styles.banner} />}
+      {!hasMatches && !isReadingLegible(lines, []) && (
         <Banner
-          icon="link"
-          message="Some of these are already in your plan, so they won’t be added twice."
+          tone="warning"
+          icon="camera"
+          message="This page was hard to read. Check each line, or retake it closer and in better light."
           style={styles.banner}
         />
       )}

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { enterText, pressButton, pressControl, waitForIdle } from '../../../tests/helpers/renderApp';
-import { getLineTexts, renderReview } from '../../../tests/helpers/scanScreens';
+import { getLineTexts, renderReview, scanPage } from '../../../tests/helpers/scanScreens';
 
 function createLineTexts(length: number) {
   return Array.from({ length }, (_, index) => `Read chapter ${index + 1}`);
@@ -38,6 +38,29 @@ it('merges a line with the line above', async () => {
   await pressButton('Merge with the line above');
 
   expect(getLineTexts()).toEqual(['Buy milk Pay rent']);
+});
+
+it('starts a new line at each line break of pasted text', async () => {
+  await renderReview(['Buy milk', 'Pay rent']);
+
+  await enterText('Line 1', 'Buy milk\nBuy tea\r\n\r\nBuy bread');
+
+  expect(getLineTexts()).toEqual(['Buy milk', 'Buy tea', 'Buy bread', 'Pay rent']);
+});
+
+it('suggests a retake when most of the recognized text is not words', async () => {
+  await renderReview(['5 A va! if >>', 'E = Ls 3 a MN ce =']);
+
+  expect(screen.getByText(/^This page was hard to read/)).toBeOnTheScreen();
+});
+
+it('says that a rescanned page has nothing new', async () => {
+  const context = await renderReview(['Buy milk']);
+  await pressButton('Import 1 task');
+
+  await scanPage(context, ['Buy milk']);
+
+  expect(screen.getByText(/^Nothing new on this page/)).toBeOnTheScreen();
 });
 
 it('moves an added line up', async () => {

@@ -1,2 +1,1 @@
 export { ReviewStep } from './ReviewStep';
-export { useImportQuota } from './useImportQuota';

@@ -58,8 +58,14 @@ export function formatImportSummary(
     createdTasks.length > 0 &&
       `${formatCount(createdTasks.length, 'task')} added to ${areaNames.join(' and ')}.`,
     completedTasks.length > 0 && `${formatCount(completedTasks.length, 'task')} completed.`,
-    remainingCount !== null && `${formatCount(remainingCount, 'free import')} left.`,
+    remainingCount !== null && formatRemainingImports(remainingCount),
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+function formatRemainingImports(remainingCount: number): string {
+  return remainingCount === 0
+    ? 'No free imports left this month.'
+    : `${formatCount(remainingCount, 'free import')} left.`;
 }

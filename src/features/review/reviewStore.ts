@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { updateMatches } from '../../domain/review/createReviewLines';
+import { setLineTitle } from '../../domain/review/lineEdits';
 import {
   createTypedLine,
   type LineSelection,
@@ -11,10 +12,14 @@ import {
 } from '../../domain/review/outlineEdits';
 import type { LineContext, Review, ReviewLine } from '../../domain/review/Review';
 
+const LINE_BREAK_PATTERN = /[\r\n]\s*/;
+
 interface ReviewActions {
   setTarget: (target: Partial<Pick<Review, 'areaId' | 'dueDate'>>) => void;
   activateLine: (lineId: string) => void;
   editLine: (lineId: string, edit: (line: ReviewLine, context: LineContext) => ReviewLine) => void;
+  /** Each line break in `text` starts a new line. */
+  setLineText: (lineId: string, text: string) => void;
   editOutline: (lineId: string, edit: OutlineEdit) => void;
   mergeLine: (lineId: string) => void;
   splitLine: (lineId: string, cursorIndex: number) => void;
@@ -44,6 +49,13 @@ export function createReviewStore(review: Review): StoreApi<ReviewState> {
       activateLine: (activeLineId) => set({ activeLineId }),
       editLine(lineId, edit) {
         setLines(get().lines.map((line) => (line.id === lineId ? edit(line, lineContext) : line)));
+      },
+      setLineText(lineId, text) {
+        const [title = '', ...nextTitles] = text.split(LINE_BREAK_PATTERN);
+        actions.editLine(lineId, (line) => setLineTitle(line, title, lineContext));
+        if (nextTitles.length === 0) return;
+        actions.splitLine(lineId, title.length);
+        actions.setLineText(get().activeLineId ?? lineId, nextTitles.join('\n'));
       },
       editOutline(lineId, edit) {
         const selection = selectLineById(get().lines, lineId);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { CameraIllustration } from '../../ui/illustrations/spot/CameraIllustration';
 import { Button } from '../../ui/primitives/Button';
 import { useServiceAction } from '../session';
-import { ILLUSTRATION_SIZE, ScanMessage } from './ScanMessage';
+import { ScanMessage } from './ScanMessage';
 
 interface CameraDeniedStateProps {
   /** Absent when the system no longer shows its prompt. */
@@ -24,7 +24,7 @@ export function CameraDeniedState({
 
   return (
     <ScanMessage
-      illustration={<CameraIllustration size={ILLUSTRATION_SIZE} />}
+      illustration={<CameraIllustration />}
       title="Camera access is off"
       message="Allow it to photograph a list, or use a photo you already have."
     >

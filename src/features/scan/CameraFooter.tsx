@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFooterRegistration } from '../../ui/overlays/useFooterRegistration';
 import { Icon } from '../../ui/primitives/Icon';
 import { IconButton } from '../../ui/primitives/IconButton';
 import { PressableBase } from '../../ui/primitives/PressableBase';
@@ -28,8 +29,9 @@ export function CameraFooter({
   const styles = useStyles();
   const { colours } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const handleLayout = useFooterRegistration();
   return (
-    <View style={[styles.footer, { paddingBottom: bottom + spacing.xl }]}>
+    <View onLayout={handleLayout} style={[styles.footer, { paddingBottom: bottom + spacing.xl }]}>
       <View style={styles.note}>
         <Icon name="lock" size="sm" colour={colours.onCamera} />
         <Typography variant="bodySmall" colour={colours.onCamera} style={styles.noteText}>

@@ -13,7 +13,7 @@ import { radii } from '../../ui/theme/radii';
 import { spacing } from '../../ui/theme/spacing';
 import { MAX_HEADER_FONT_SCALE } from '../../ui/theme/textVariants';
 import { useTheme } from '../../ui/theme/useTheme';
-import { useImportQuota } from '../review';
+import { useImportQuota } from '../paywall';
 
 interface CameraHeaderProps {
   isTorchOn: boolean;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { BlankPageIllustration } from '../../ui/illustrations/spot/BlankPageIllustration';
 import { CameraIllustration } from '../../ui/illustrations/spot/CameraIllustration';
 import { Button } from '../../ui/primitives/Button';
-import { ILLUSTRATION_SIZE, ScanMessage } from './ScanMessage';
+import { ScanMessage } from './ScanMessage';
 import type { ScanFailure } from './useScanFlow';
 
 const FAILURE_TEXTS: Record<ScanFailure, { title: string; message: string }> = {
@@ -34,7 +34,7 @@ interface FailureStepProps {
 export function FailureStep({ failure, onRetry, onPickPhoto }: FailureStepProps): ReactElement {
   const Illustration = failure === 'cameraFailed' ? CameraIllustration : BlankPageIllustration;
   return (
-    <ScanMessage illustration={<Illustration size={ILLUSTRATION_SIZE} />} {...FAILURE_TEXTS[failure]}>
+    <ScanMessage illustration={<Illustration />} {...FAILURE_TEXTS[failure]}>
       <Button label="Try again" icon="camera" onPress={onRetry} />
       <Button label="Choose from photos" icon="image" variant="secondary" onPress={onPickPhoto} />
     </ScanMessage>

@@ -14,7 +14,7 @@ import { CornerBrackets } from './CornerBrackets';
 const PAGE = { width: 168, height: 224, viewBox: '0 0 84 112' };
 const ROW_HEIGHT = 32;
 const ROW_TOPS = [23, 63, 103, 143];
-const BEAM_HEIGHT = 3;
+const SCAN_LINE_HEIGHT = 3;
 const SWEEP_DURATION_MS = 2000;
 
 const LOOP = {
@@ -23,7 +23,7 @@ const LOOP = {
   animationTimingFunction: 'linear',
 } as const;
 
-const BEAM_ANIMATION: CSSAnimationProperties = {
+const SCAN_LINE_ANIMATION: CSSAnimationProperties = {
   ...LOOP,
   animationName: {
     from: { opacity: 0, transform: [{ translateY: 0 }] },
@@ -38,7 +38,7 @@ const HIGHLIGHT_ANIMATION: CSSAnimationProperties = {
   animationName: { from: { opacity: 0 }, '12%': { opacity: 0.4 }, '65%': { opacity: 0 }, to: { opacity: 0 } },
 };
 
-/** A beam that highlights each row of a page. It runs on the UI thread, so it moves while JavaScript is busy. */
+/** Highlights each row of a page in turn. It runs on the UI thread, so it continues while JavaScript is busy. */
 export function RecognitionAnimation(): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
@@ -60,7 +60,7 @@ export function RecognitionAnimation(): ReactElement {
             ]}
           />
         ))}
-        {!isMotionReduced && <Animated.View style={[styles.beam, BEAM_ANIMATION]} />}
+        {!isMotionReduced && <Animated.View style={[styles.scanLine, SCAN_LINE_ANIMATION]} />}
       </View>
     </View>
   );
@@ -77,12 +77,12 @@ const useStyles = createThemedStyles(({ colours }) => ({
     opacity: 0,
     backgroundColor: PALETTE.greenLight,
   },
-  beam: {
+  scanLine: {
     position: 'absolute',
     top: 0,
     left: -spacing.md,
     right: -spacing.md,
-    height: BEAM_HEIGHT,
+    height: SCAN_LINE_HEIGHT,
     borderRadius: radii.pill,
     backgroundColor: colours.progressFill,
     boxShadow: `0 0 14px 3px ${PALETTE.greenLight}`,

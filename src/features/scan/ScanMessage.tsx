@@ -7,8 +7,6 @@ import { ScreenHeader } from '../../ui/primitives/ScreenHeader';
 import { ScreenScrollView } from '../../ui/primitives/ScreenScrollView';
 import { useAnnouncement } from '../../ui/primitives/useAnnouncement';
 
-export const ILLUSTRATION_SIZE = 144;
-
 interface ScanMessageProps {
   illustration: ReactNode;
   title: string;

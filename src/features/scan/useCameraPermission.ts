@@ -9,7 +9,7 @@ interface CameraPermission {
   requestPermission: () => void;
 }
 
-async function requestIfUndetermined(camera: Camera): Promise<PermissionState> {
+async function requestPermissionIfUndetermined(camera: Camera): Promise<PermissionState> {
   const permission = await camera.getPermission();
   return permission === 'undetermined' ? camera.requestPermission() : permission;
 }
@@ -19,13 +19,15 @@ export function useCameraPermission(onError: (error: unknown) => void): CameraPe
   const { camera } = useServiceContext();
   const [permission, setPermission] = useState<PermissionState | null>(null);
 
-  function applyAnswer(answer: Promise<PermissionState>): void {
-    answer.then(setPermission, onError);
+  function updatePermission(result: Promise<PermissionState>): void {
+    result.then(setPermission, onError);
   }
 
-  const initializePermission = useEffectEvent(() => applyAnswer(requestIfUndetermined(camera)));
+  const initializePermission = useEffectEvent(() =>
+    updatePermission(requestPermissionIfUndetermined(camera)),
+  );
   useEffect(() => initializePermission(), []);
-  useLifecycleEvent('foreground', () => applyAnswer(camera.getPermission()));
+  useLifecycleEvent('foreground', () => updatePermission(camera.getPermission()));
 
-  return { permission, requestPermission: () => applyAnswer(camera.requestPermission()) };
+  return { permission, requestPermission: () => updatePermission(camera.requestPermission()) };
 }
