@@ -1,29 +1,14 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { type AppSettings, changeSettings, openApp } from '../support/app';
 import { defineScreenState } from '../support/defineScreenState';
-import { pickExportFile } from '../support/documents';
+import { EXPORT_TEXT, pickExportText } from '../support/documents';
+import { tapButton } from '../support/tapButton';
 import { expect } from '../support/test';
-
-const EXPORT_TEXT = readFileSync(path.join(__dirname, '../../tests/fixtures/export-v1.json'), 'utf8');
-
-function tapButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
 
 async function openDataSettings(page: Page, settings: AppSettings = {}) {
   await openApp(page, { sample: 1, ...settings });
   await tapButton(page, 'Settings');
   await page.getByRole('button', { name: 'Delete all data' }).scrollIntoViewIfNeeded();
-}
-
-function pickText(page: Page, text: string) {
-  return pickExportFile(page, {
-    name: 'inktrail.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(text),
-  });
 }
 
 defineScreenState('settings section', async (page) => {
@@ -47,19 +32,26 @@ defineScreenState('export failed', async (page) => {
 
 defineScreenState('restore confirmation', async (page) => {
   await openDataSettings(page);
-  await pickText(page, EXPORT_TEXT);
+  await pickExportText(page, EXPORT_TEXT);
   await expect(page.getByRole('button', { name: 'Replace my data' })).toBeVisible();
 });
 
 defineScreenState('restore on a new phone', async (page) => {
   await openApp(page);
-  await pickText(page, EXPORT_TEXT);
+  await pickExportText(page, EXPORT_TEXT);
   await expect(page.getByText('Restore this export?')).toBeVisible();
+});
+
+defineScreenState('notification offer on a new phone', async (page) => {
+  await openApp(page);
+  await pickExportText(page, EXPORT_TEXT);
+  await tapButton(page, 'Restore');
+  await expect(page.getByRole('button', { name: 'Turn on reminders' })).toBeVisible();
 });
 
 defineScreenState('restore refused with the longest message', async (page) => {
   await openDataSettings(page);
-  await pickText(page, EXPORT_TEXT.replace('Buy stamps', 'Buy stamps and envelopes '.repeat(10)));
+  await pickExportText(page, EXPORT_TEXT.replace('Buy stamps', 'Buy stamps and envelopes '.repeat(10)));
   await expect(page.getByText('has a title of more than 200 characters')).toBeVisible();
 });
 

@@ -94,6 +94,19 @@ describe('restore', () => {
 
     expect(screen.getByText('Buy stamps')).toBeOnTheScreen();
   });
+
+  it('requests the notification permission on a new phone when the export has reminders', async () => {
+    const dependencies = createFakeDependencies();
+    dependencies.notifications.permission = 'undetermined';
+    dependencies.documents.setPickedText(FIXTURE_EXPORT_TEXT);
+    await renderApp(dependencies);
+    await pressButton('Restore from an export');
+    await pressButton('Restore');
+
+    await pressButton('Turn on reminders');
+
+    expect(dependencies.notifications.permission).toBe('granted');
+  });
 });
 
 describe('delete all data', () => {

@@ -7,6 +7,7 @@ import { useDialog } from '../../ui/overlays/useDialog';
 import { useToast } from '../../ui/overlays/useToast';
 import { BackupSummary } from './BackupSummary';
 import { useBackupPicker } from './useBackupPicker';
+import { useNotificationOffer } from './useNotificationOffer';
 import { useProgressDialog } from './useProgressDialog';
 
 export const RESTORE_FAILURE_MESSAGE =
@@ -17,6 +18,7 @@ export function useRestoreFlow(): (context: ServiceContext) => Promise<boolean> 
   const { showConfirmation } = useDialog();
   const { showToast } = useToast();
   const pickBackup = useBackupPicker();
+  const offerNotifications = useNotificationOffer();
   const runWithProgress = useProgressDialog();
 
   function confirmRestore(backup: Backup, replacesData: boolean): Promise<boolean> {
@@ -35,11 +37,14 @@ export function useRestoreFlow(): (context: ServiceContext) => Promise<boolean> 
   return async function runRestoreFlow(context) {
     const backup = await pickBackup(context);
     if (backup === null) return false;
-    if (!(await confirmRestore(backup, context.session.getState().isOnboarded))) return false;
+    const { isOnboarded } = context.session.getState();
+    if (!(await confirmRestore(backup, isOnboarded))) return false;
 
     const { areSettingsSaved } = await runWithProgress('Restoring your data', (onProgress) =>
       restoreBackup(context, backup, onProgress),
     );
+    // A restore on a new phone skips the onboarding step that requests the permission.
+    if (!isOnboarded) await offerNotifications(context, backup);
     showToast(
       areSettingsSaved
         ? { message: 'Your data is restored.', tone: 'success' }
