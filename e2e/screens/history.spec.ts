@@ -43,6 +43,14 @@ defineScreenState('locked', async (page) => {
   await expect(page.getByRole('heading', { name: 'History comes with Pro' })).toBeVisible();
 });
 
+defineScreenState('loading', async (page) => {
+  await openApp(page, { sample: 1, billing: 'active' });
+  await page.getByRole('button', { name: /^\d+ Momentum/ }).tap();
+  await changeSettings(page, { storage: 'reads-hang' });
+  await page.getByRole('button', { name: 'See your history' }).tap();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCSS('opacity', '1');
+});
+
 defineScreenState('error', async (page) => {
   await openSampleHistory(page);
   await changeSettings(page, { storage: 'reads-fail', now: '2027-05-12T09:00' });

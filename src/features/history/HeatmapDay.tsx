@@ -58,12 +58,10 @@ export function HeatmapDay({ date, total, onPress }: HeatmapDayProps): ReactElem
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
-  // Seven cells share the card's width, which on the narrowest phones is less than seven touch targets.
   cell: {
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 0,
     height: layout.minTouchTarget,
   },
   fill: { position: 'absolute', inset: FILL_INSET, borderRadius: radii.md },

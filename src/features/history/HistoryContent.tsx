@@ -1,14 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { getMonthKey, type IsoDate } from '../../domain/dates/isoDate';
 import { getMomentumHistory } from '../../services/momentum/getMomentumHistory';
-import { Card } from '../../ui/primitives/Card';
 import { SectionLabel } from '../../ui/primitives/SectionLabel';
-import { spacing } from '../../ui/theme/spacing';
 import { MonthCalendar } from '../pickers';
 import { QueryFallback, useServiceQuery, useSession } from '../session';
 import { DaySheet } from './DaySheet';
 import { FirstWeekCard } from './FirstWeekCard';
+import { HeatmapCard } from './HeatmapCard';
 import { HeatmapDay } from './HeatmapDay';
 import { HeatmapLegend } from './HeatmapLegend';
 import { MonthStatistics } from './MonthStatistics';
@@ -29,7 +27,7 @@ export function HistoryContent(): ReactElement {
   return (
     <>
       <FirstWeekCard firstDate={firstDate} today={today} />
-      <Card style={styles.calendar}>
+      <HeatmapCard>
         <MonthCalendar
           monthKey={month.monthKey}
           minMonthKey={getMonthKey(firstDate)}
@@ -40,7 +38,7 @@ export function HistoryContent(): ReactElement {
           )}
         />
         <HeatmapLegend />
-      </Card>
+      </HeatmapCard>
       <SectionLabel label="Weekly average" />
       <WeeklyAverageChart weeks={weeks} />
       <SectionLabel label="At a glance" />
@@ -49,5 +47,3 @@ export function HistoryContent(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ calendar: { padding: spacing.sm } });

@@ -11,8 +11,7 @@ import { spacing } from '../../ui/theme/spacing';
 import { MAX_HEADER_FONT_SCALE } from '../../ui/theme/textVariants';
 
 const BAR_WIDTH = 24;
-const MIN_BAR_HEIGHT = 4;
-const MAX_BAR_HEIGHT = 96;
+const TRACK_HEIGHT = 80;
 
 export function WeeklyAverageChart({ weeks }: { weeks: readonly WeeklyAverage[] }): ReactElement {
   const styles = useStyles();
@@ -29,7 +28,7 @@ function WeekColumn({ week, isLatest }: { week: WeeklyAverage; isLatest: boolean
   const styles = useStyles();
   const { startDate, average } = week;
   const description = average === null ? 'no scores' : `average ${average}`;
-  const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * (average ?? 0)) / MAX_MOMENTUM);
+  const height = (TRACK_HEIGHT * (average ?? 0)) / MAX_MOMENTUM;
   return (
     <View
       accessible
@@ -45,9 +44,9 @@ function WeekColumn({ week, isLatest }: { week: WeeklyAverage; isLatest: boolean
       >
         {average ?? '–'}
       </Typography>
-      <View
-        style={[styles.bar, isLatest && styles.latestBar, average === null && styles.emptyBar, { height }]}
-      />
+      <View style={styles.track}>
+        <View style={[styles.bar, isLatest && styles.latestBar, { height }]} />
+      </View>
       <Typography
         variant="footnote"
         tone="secondary"
@@ -64,7 +63,14 @@ function WeekColumn({ week, isLatest }: { week: WeeklyAverage; isLatest: boolean
 const useStyles = createThemedStyles(({ colours }) => ({
   chart: { flexDirection: 'row', paddingHorizontal: spacing.sm },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
-  bar: { width: BAR_WIDTH, borderRadius: radii.sm, backgroundColor: colours.progressFillMuted },
+  track: {
+    justifyContent: 'flex-end',
+    width: BAR_WIDTH,
+    height: TRACK_HEIGHT,
+    overflow: 'hidden',
+    borderRadius: radii.sm,
+    backgroundColor: colours.surfaceRaised,
+  },
+  bar: { borderRadius: radii.sm, backgroundColor: colours.progressFillMuted },
   latestBar: { backgroundColor: colours.progressFill },
-  emptyBar: { backgroundColor: colours.progressTrack },
 }));

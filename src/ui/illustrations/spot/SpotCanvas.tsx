@@ -5,15 +5,16 @@ import { DecorativeSvg } from '../DecorativeSvg';
 
 export interface SpotIllustrationProps {
   /** The height. The width is 1.25 times as large. */
-  size: number;
+  size?: number;
 }
 
+const DEFAULT_SIZE = 144;
 const CANVAS_WIDTH = 200;
 const CANVAS_HEIGHT = 160;
 
 /** The canvas and tinted backdrop that every spot illustration shares. */
 export function SpotCanvas({
-  size,
+  size = DEFAULT_SIZE,
   children,
 }: SpotIllustrationProps & { children: ReactNode }): ReactElement {
   const { colours } = useTheme();
