@@ -13,6 +13,7 @@ import { expect } from '../support/test';
 
 const FREE_BOARD_STATES = [
   { name: 'start', completionCount: 0 },
+  { name: 'first checkpoint', completionCount: 6 },
   { name: 'Fern Meadow', completionCount: 19 },
   { name: 'Seaglass Coast', completionCount: 52 },
   { name: 'Amber Woods', completionCount: 160 },

@@ -1,13 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { RootNavigation } from '../../navigation/routes';
 import type { ProgressSummary } from '../../services/rewards/getProgress';
 import type { BoardStyle } from '../../ui/illustrations/board/palettes/getBoardStyle';
 import { IconButton } from '../../ui/primitives/IconButton';
 import { spacing } from '../../ui/theme/spacing';
-import { CoinBalance, NegativeBalanceBanner } from '../wardrobe';
+import { CoinBalance, NegativeBalanceBanner, WardrobeButton } from '../wardrobe';
 import { BoardPicker } from './BoardPicker';
 import { BoardTitleButton } from './BoardTitleButton';
 import { LevelMeter } from './LevelMeter';
@@ -20,7 +18,6 @@ interface AdventureHeaderProps {
 }
 
 export function AdventureHeader({ progress, boardStyle, onLayout }: AdventureHeaderProps): ReactElement {
-  const navigation = useNavigation<RootNavigation>();
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   const [openSheet, setOpenSheet] = useState<'boards' | 'rewards' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -29,12 +26,7 @@ export function AdventureHeader({ progress, boardStyle, onLayout }: AdventureHea
       <View style={styles.row}>
         <LevelMeter xp={progress.xp} />
         <CoinBalance coins={progress.coins} />
-        <IconButton
-          icon="shopping-bag"
-          label="Wardrobe"
-          variant="surface"
-          onPress={() => navigation.navigate('Wardrobe')}
-        />
+        <WardrobeButton />
       </View>
       {progress.coins < 0 && <NegativeBalanceBanner />}
       <View style={styles.row}>

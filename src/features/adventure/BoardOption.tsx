@@ -8,10 +8,12 @@ import { Typography } from '../../ui/primitives/Typography';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
 import { radii } from '../../ui/theme/radii';
 import { spacing } from '../../ui/theme/spacing';
+import { useIsSmallScreen } from '../../ui/theme/useIsSmallScreen';
 import { useIsTextLarge } from '../../ui/theme/useIsTextLarge';
 import type { BoardStatus } from './describeBoardStatus';
 
 const THUMBNAIL_SIZE = 88;
+const SMALL_THUMBNAIL_SIZE = 64;
 
 interface BoardOptionProps {
   board: Board;
@@ -23,11 +25,12 @@ interface BoardOptionProps {
 export function BoardOption({ board, status, isActive, onPress }: BoardOptionProps): ReactElement {
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
+  const thumbnailSize = useIsSmallScreen() ? SMALL_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
   const optionStyle = [styles.option, !isTextLarge && styles.inlineOption];
   const content = (
     <>
-      <View style={styles.thumbnail}>
-        <BoardThumbnail board={board} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
+      <View style={[styles.thumbnail, { width: thumbnailSize }]}>
+        <BoardThumbnail board={board} width={thumbnailSize} height={thumbnailSize} />
       </View>
       <View style={!isTextLarge && styles.flexible}>
         <Typography variant="bodyStrong">{board.name}</Typography>
@@ -74,7 +77,7 @@ const useStyles = createThemedStyles(({ colours }) => ({
   },
   inlineOption: { flexDirection: 'row', alignItems: 'center' },
   activeOption: { backgroundColor: colours.accentContainer },
-  thumbnail: { width: THUMBNAIL_SIZE, overflow: 'hidden', borderRadius: radii.md },
+  thumbnail: { overflow: 'hidden', borderRadius: radii.md },
   flexible: { flex: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
 }));

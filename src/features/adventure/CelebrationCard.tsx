@@ -9,7 +9,7 @@ import { motion } from '../../ui/theme/motion';
 import { radii } from '../../ui/theme/radii';
 import { spacing } from '../../ui/theme/spacing';
 import { MAX_HEADER_FONT_SCALE } from '../../ui/theme/textVariants';
-import { CelebrationPicture } from './CelebrationPicture';
+import { CelebrationIllustration } from './CelebrationIllustration';
 import type { Celebration } from './describeMilestones';
 
 const INITIAL_SCALE = 0.8;
@@ -30,7 +30,7 @@ export function CelebrationCard({
 
   return (
     <Animated.View style={[styles.card, scaleStyle]}>
-      <CelebrationPicture finishedBoardId={finishedBoardId} />
+      <CelebrationIllustration finishedBoardId={finishedBoardId} />
       <View style={styles.texts}>
         <Typography variant="subheading" weight="bold" tone="onAccent" {...TEXT_PROPS}>
           {title}

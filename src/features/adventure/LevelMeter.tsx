@@ -13,14 +13,16 @@ import { MAX_HEADER_FONT_SCALE } from '../../ui/theme/textVariants';
 const BADGE_SIZE = 34;
 /** At the default text size. A narrower meter leaves the level to its badge and shows only the XP total. */
 const MIN_FULL_LABELS_WIDTH = 210;
+/** Above this level, the XP target has five digits, which the full labels have no room for. */
+const MAX_FULL_LABELS_LEVEL = 98;
 const TEXT_PROPS = { maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE, numberOfLines: 1 };
 
 export function LevelMeter({ xp }: { xp: number }): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [size, handleLayout] = useElementSize();
-  const hasFullLabels = size.width >= MIN_FULL_LABELS_WIDTH * fontScale;
   const level = getLevel(xp);
+  const hasFullLabels = size.width >= MIN_FULL_LABELS_WIDTH * fontScale && level <= MAX_FULL_LABELS_LEVEL;
   const xpText = xp.toLocaleString('en');
   const nextLevelXpText = ((level + 1) * XP_PER_LEVEL).toLocaleString('en');
   return (

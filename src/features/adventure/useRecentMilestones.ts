@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import type { Milestone } from '../../domain/rewards/Progress';
 import { useServiceContext } from '../session';
 
-const TIMEOUT_MS = 3600;
+const DISPLAY_DURATION_MS = 3600;
 
-/** Collects the milestones of each commit, with haptics, until none has been reached for `TIMEOUT_MS`. */
+/** Collects the milestones of each commit, with haptics, until none has been reached for `DISPLAY_DURATION_MS`. */
 export function useRecentMilestones(): Milestone[] {
   const { session, haptics } = useServiceContext();
   const [milestones, setMilestones] = useState<Milestone[]>([]);
@@ -21,7 +21,7 @@ export function useRecentMilestones(): Milestone[] {
 
   useEffect(() => {
     if (milestones.length === 0) return undefined;
-    const timer = setTimeout(() => setMilestones([]), TIMEOUT_MS);
+    const timer = setTimeout(() => setMilestones([]), DISPLAY_DURATION_MS);
     return () => clearTimeout(timer);
   }, [milestones]);
 

@@ -2,7 +2,10 @@ import type { EquippedCosmetics } from '../../domain/cosmetics/Cosmetic';
 import { getEquippedCosmetics } from '../../services/cosmetics/getEquippedCosmetics';
 import { useServiceQuery } from '../session';
 
-/** Returns undefined until the first read has finished. */
+const DEFAULT_COSMETICS: EquippedCosmetics = {};
+
+/** Returns undefined while the first read is pending, and the default cosmetics when it failed. */
 export function useEquippedCosmetics(): EquippedCosmetics | undefined {
-  return useServiceQuery(['equippedCosmetics'], getEquippedCosmetics).data;
+  const { data, isLoadingError } = useServiceQuery(['equippedCosmetics'], getEquippedCosmetics);
+  return isLoadingError ? DEFAULT_COSMETICS : data;
 }

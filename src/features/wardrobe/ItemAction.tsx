@@ -9,7 +9,7 @@ import { CoinPrice } from './CoinPrice';
 import type { WardrobeItem } from './listWardrobeItems';
 import { SLOT_LABELS } from './slotLabels';
 
-/** The one thing that the user can do with `item`: buy, equip, unequip or unlock it. */
+/** The button that buys, equips, unequips or unlocks `item`, depending on its status. */
 export function ItemAction({ item }: { item: WardrobeItem }): ReactElement | null {
   const { runAction } = useServiceAction();
   const { showToast } = useToast();

@@ -14,7 +14,7 @@ import type { WardrobeItem } from './listWardrobeItems';
 const COLUMN_COUNT = 3;
 const LARGE_TEXT_COLUMN_COUNT = 2;
 const TILE_GAP = spacing.sm;
-const MAX_PICTURE_HEIGHT = 88;
+const MAX_THUMBNAIL_HEIGHT = 88;
 
 interface ItemGridProps {
   items: WardrobeItem[];
@@ -27,8 +27,8 @@ export function ItemGrid({ items, previewCosmetics, board, onSelect }: ItemGridP
   const columnCount = useIsTextLarge() ? LARGE_TEXT_COLUMN_COUNT : COLUMN_COUNT;
   const gridWidth = useSafeAreaFrame().width - 2 * spacing.gutter;
   const tileWidth = Math.floor((gridWidth - (columnCount - 1) * TILE_GAP) / columnCount);
-  const pictureWidth = tileWidth - 2 * spacing.sm;
-  const pictureHeight = Math.min(pictureWidth, MAX_PICTURE_HEIGHT);
+  const thumbnailWidth = tileWidth - 2 * spacing.sm;
+  const thumbnailHeight = Math.min(thumbnailWidth, MAX_THUMBNAIL_HEIGHT);
   return (
     <View role="radiogroup" aria-label="Items to try on" style={styles.grid}>
       {items.map((item) => (
@@ -41,10 +41,15 @@ export function ItemGrid({ items, previewCosmetics, board, onSelect }: ItemGridP
         >
           {item.slot === 'theme' ? (
             <View style={styles.thumbnail}>
-              <BoardThumbnail board={board} themeId={item.id} width={pictureWidth} height={pictureHeight} />
+              <BoardThumbnail
+                board={board}
+                themeId={item.id}
+                width={thumbnailWidth}
+                height={thumbnailHeight}
+              />
             </View>
           ) : (
-            <Avatar cosmetics={{ ...previewCosmetics, [item.slot]: item.id }} size={pictureHeight} />
+            <Avatar cosmetics={{ ...previewCosmetics, [item.slot]: item.id }} size={thumbnailHeight} />
           )}
         </ItemTile>
       ))}

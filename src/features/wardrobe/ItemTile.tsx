@@ -19,13 +19,14 @@ interface ItemTileProps {
   width: number;
   isSelected: boolean;
   onPress: () => void;
-  /** The picture of the item. */
+  /** The thumbnail of the item. */
   children: ReactNode;
 }
 
 /** Returns null for an item that is not owned. */
-function getOwnershipLabel({ slot, status }: WardrobeItem): string | null {
+function getOwnershipLabel({ id, slot, status }: WardrobeItem): string | null {
   if (status === 'equipped') return SLOT_LABELS[slot].equipped;
+  if (id === undefined) return 'Free';
   return status === 'owned' || status === 'lapsed' ? 'Owned' : null;
 }
 

@@ -55,7 +55,7 @@ export function WardrobeContent({ wardrobe, onBack }: WardrobeContentProps): Rea
         {coins < 0 && <NegativeBalanceBanner />}
         <ItemGrid items={items} previewCosmetics={previewCosmetics} board={board} onSelect={selectItem} />
       </ScrollView>
-      <ActionFooter caption={getItemCaption(selectedItem, coins)}>
+      <ActionFooter hasDivider caption={getItemCaption(selectedItem, coins)}>
         {selectedItem && <ItemAction item={selectedItem} />}
       </ActionFooter>
     </Screen>
@@ -63,5 +63,10 @@ export function WardrobeContent({ wardrobe, onBack }: WardrobeContentProps): Rea
 }
 
 const styles = StyleSheet.create({
-  items: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  items: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
 });

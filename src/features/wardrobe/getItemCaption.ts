@@ -1,7 +1,7 @@
 import { formatCount } from '../../domain/text/formatCount';
 import type { WardrobeItem } from './listWardrobeItems';
 
-/** Returns what stands between the user and `item`, or a hint while no item is selected. */
+/** Returns the reason why `item` is unavailable, or a hint while no item is selected. */
 export function getItemCaption(item: WardrobeItem | undefined, coins: number): string | undefined {
   if (!item) return 'Tap anything to try it on.';
   switch (item.status) {

@@ -1,13 +1,13 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { motion } from '../../theme/motion';
 import { radii } from '../../theme/radii';
 import { spacing } from '../../theme/spacing';
-import type { Size } from './layout/geometry';
 import { CAPTION_MARGIN, getCaptionLayout } from './layout/getCaptionLayout';
 import type { Projection } from './layout/viewport';
+import { useElementSize } from './useElementSize';
 
 const MAX_WIDTH = 260;
 const POINTER_SIZE = 12;
@@ -20,7 +20,7 @@ interface CaptionBubbleProps {
 
 export function CaptionBubble({ projection, nodeIndex, children }: CaptionBubbleProps): ReactElement {
   const styles = useStyles();
-  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+  const [size, handleLayout] = useElementSize();
   const { box, pointer } = getCaptionLayout(projection, nodeIndex, size);
   const maxWidth = Math.min(MAX_WIDTH, projection.contentWidth - 2 * CAPTION_MARGIN);
   // The position depends on the measured size, so the bubble fades in after its first layout.
@@ -32,7 +32,7 @@ export function CaptionBubble({ projection, nodeIndex, children }: CaptionBubble
     <Animated.View style={[styles.row, { top: box.top }, fadeStyle]}>
       <View
         style={[styles.bubble, { maxWidth, transform: [{ translateX: box.left }] }]}
-        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        onLayout={handleLayout}
       >
         {children}
       </View>

@@ -21,14 +21,20 @@ interface PlacementRule {
 /** Largest first, so that small sprites fill the gaps. */
 const PLACEMENT_RULES: PlacementRule[] = [
   {
-    category: 'setPieces',
+    category: 'largeObjects',
     areaPerSprite: 75_000,
     attemptCount: 60,
     scaleVariation: 0,
     edgeMarginRatio: 0.58,
   },
   { category: 'trees', areaPerSprite: 12_500, attemptCount: 12, scaleVariation: 0.2, edgeMarginRatio: 0.1 },
-  { category: 'props', areaPerSprite: 16_000, attemptCount: 16, scaleVariation: 0.08, edgeMarginRatio: 0.7 },
+  {
+    category: 'smallObjects',
+    areaPerSprite: 16_000,
+    attemptCount: 16,
+    scaleVariation: 0.08,
+    edgeMarginRatio: 0.7,
+  },
   { category: 'details', areaPerSprite: 6500, attemptCount: 5, scaleVariation: 0.15, edgeMarginRatio: 0.5 },
 ];
 
@@ -58,7 +64,7 @@ function findPlacement(
 ): Placement | undefined {
   const getRandomBetween = (min: number, max: number): number => min + (max - min) * getRandom();
   const edgeMargin = sprite.width * rule.edgeMarginRatio;
-  const minY = Math.max(row.top, rule.category === 'setPieces' ? MIN_BASE_Y + sprite.height : MIN_BASE_Y);
+  const minY = Math.max(row.top, rule.category === 'largeObjects' ? MIN_BASE_Y + sprite.height : MIN_BASE_Y);
   for (let attempt = 0; attempt < rule.attemptCount; attempt += 1) {
     const x = getRandomBetween(row.left + edgeMargin, row.right - edgeMargin);
     const y = getRandomBetween(minY, row.bottom);

@@ -19,9 +19,9 @@ export interface Sprite {
 
 /** Sprites are used in list order, so repeating one makes it more frequent. */
 export interface SpriteSet {
-  setPieces: Sprite[];
+  largeObjects: Sprite[];
   trees: Sprite[];
-  props: Sprite[];
+  smallObjects: Sprite[];
   details: Sprite[];
 }
 

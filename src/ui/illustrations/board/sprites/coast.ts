@@ -134,9 +134,9 @@ export const COAST: LandscapeArtwork = {
   pathSurface: 'planks',
   riverBendIndexes: [],
   landSprites: {
-    setPieces: [PARASOL, BEACH_HUTS, SANDCASTLE],
+    largeObjects: [PARASOL, BEACH_HUTS, SANDCASTLE],
     trees: [PALM],
-    props: [CRAB, ROCKS, STARFISH, LANTERN],
+    smallObjects: [CRAB, ROCKS, STARFISH, LANTERN],
     details: [SHELL, RIPPLES, GRASS, PEBBLES, RIPPLES],
   },
   seaSprites: SEA_SPRITES,

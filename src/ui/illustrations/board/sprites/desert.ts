@@ -136,9 +136,9 @@ export const DESERT: LandscapeArtwork = {
   pathSurface: 'dashes',
   riverBendIndexes: [],
   landSprites: {
-    setPieces: [CAMEL, RUINS, OASIS, MESA, CAMP],
+    largeObjects: [CAMEL, RUINS, OASIS, MESA, CAMP],
     trees: [SAGUARO, PRICKLY_PEAR, SAGUARO, PALM, ROCKS, MESA],
-    props: [PRICKLY_PEAR, RIPPLES, URNS, FERN, RIPPLES, ROCKS],
+    smallObjects: [PRICKLY_PEAR, RIPPLES, URNS, FERN, RIPPLES, ROCKS],
     details: [RIPPLES, PEBBLES, GRASS],
   },
 };

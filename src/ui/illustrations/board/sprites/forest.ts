@@ -116,9 +116,9 @@ export const FOREST: LandscapeArtwork = {
   pathSurface: 'gravel',
   riverBendIndexes: [3, 8],
   landSprites: {
-    setPieces: [LOG_CABIN, CAMP, DUCK_POND],
+    largeObjects: [LOG_CABIN, CAMP, DUCK_POND],
     trees: [ROUND_TREE, MAPLE, BIRCH, PINE],
-    props: [TOADSTOOLS, BIRCH, PUMPKIN, MAPLE, LOG, LANTERN, ROUND_TREE, HEDGEHOG, BUSH, SIGNPOST],
+    smallObjects: [TOADSTOOLS, BIRCH, PUMPKIN, MAPLE, LOG, LANTERN, ROUND_TREE, HEDGEHOG, BUSH, SIGNPOST],
     details: [FALLEN_LEAVES, GRASS, FALLEN_LEAVES],
   },
 };

@@ -101,9 +101,9 @@ export const MEADOW: LandscapeArtwork = {
   pathSurface: 'gravel',
   riverBendIndexes: [],
   landSprites: {
-    setPieces: [DUCK_POND, CAMP, BARN],
+    largeObjects: [DUCK_POND, CAMP, BARN],
     trees: [ROUND_TREE, PINE, PINE, createPoplar('leaf', 'leafShade', 'woodShade')],
-    props: [SHEEP, BUSH, FERN, FENCE, LANTERN, SHEEP, ROCKS, BEEHIVE, FERN],
+    smallObjects: [SHEEP, BUSH, FERN, FENCE, LANTERN, SHEEP, ROCKS, BEEHIVE, FERN],
     details: [
       GRASS,
       createFlowers('highlight'),

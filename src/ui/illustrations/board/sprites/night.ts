@@ -125,9 +125,9 @@ export const NIGHT: LandscapeArtwork = {
   pathSurface: 'lights',
   riverBendIndexes: [4, 9],
   landSprites: {
-    setPieces: [FALLEN_STAR, MOON_POOL, STONE_ARCH, CAMP],
+    largeObjects: [FALLEN_STAR, MOON_POOL, STONE_ARCH, CAMP],
     trees: [PINE, LIT_TREE, PINE, createPoplar('leafAccent', 'leafAccentShade', 'woodShade')],
-    props: [CRYSTALS, createMushrooms('petal'), ROCKS, LANTERN, CRYSTALS, TELESCOPE, ROCKS],
+    smallObjects: [CRYSTALS, createMushrooms('petal'), ROCKS, LANTERN, CRYSTALS, TELESCOPE, ROCKS],
     details: [SPARKLES, GRASS],
   },
 };

@@ -45,8 +45,8 @@ const WAVE: Sprite = {
 };
 
 export const SEA_SPRITES: SpriteSet = {
-  setPieces: [SAILBOAT, WHALE, BUOY],
+  largeObjects: [SAILBOAT, WHALE, BUOY],
   trees: [],
-  props: [],
+  smallObjects: [],
   details: [WAVE],
 };

@@ -17,13 +17,13 @@ export const CLOUDS: Shape[] = [
 ];
 
 export const SUN: Shape[] = [
-  ...createGlow(112, -117, 44, 'sun'),
-  { fill: 'sun', d: drawCircle(112, -117, 19) },
+  ...createGlow(86, -111, 38, 'sun'),
+  { fill: 'sun', d: drawCircle(86, -111, 16) },
 ];
 
 export const MOON: Shape[] = [
   ...SUN,
-  { fill: 'shadow', opacity: 0.1, d: drawCircle(105, -122, 4.5) + drawDots(2.8, [119, -113], [109, -107]) },
+  { fill: 'shadow', opacity: 0.1, d: drawCircle(80, -115, 4) + drawDots(2.4, [92, -108], [84, -103]) },
 ];
 
 export const SETTING_SUN: Shape[] = [

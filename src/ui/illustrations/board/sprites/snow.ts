@@ -114,9 +114,9 @@ export const SNOW: LandscapeArtwork = {
   pathSurface: 'dashes',
   riverBendIndexes: [3, 9],
   landSprites: {
-    setPieces: [IGLOO, PEAK, POND, SNOWY_CABIN, PEAK, CAMP],
+    largeObjects: [IGLOO, PEAK, POND, SNOWY_CABIN, PEAK, CAMP],
     trees: [SNOWY_PINE],
-    props: [SNOWMAN, ROCKS, LANTERN, SNOWY_PINE, SLEDGE, ROCKS, SIGNPOST, SNOWY_PINE],
+    smallObjects: [SNOWMAN, ROCKS, LANTERN, SNOWY_PINE, SLEDGE, ROCKS, SIGNPOST, SNOWY_PINE],
     details: [RIPPLES, SNOWFLAKE, PEBBLES],
   },
 };

@@ -13,7 +13,11 @@ const SIZE = 80;
 const AVATAR_SIZE = 64;
 
 /** The landmark of a finished board, or otherwise the cheering avatar. */
-export function CelebrationPicture({ finishedBoardId }: { finishedBoardId: string | null }): ReactElement {
+export function CelebrationIllustration({
+  finishedBoardId,
+}: {
+  finishedBoardId: string | null;
+}): ReactElement {
   if (finishedBoardId !== null) {
     return (
       <View style={styles.thumbnail}>
