@@ -32,7 +32,7 @@ export function DayStartSection(): ReactElement {
           onPress={() => setIsPickerOpen(true)}
         />
       </ListGroup>
-      <SectionNote text="Today moves on to a new day at this hour." />
+      <SectionNote text="Up late? Until this hour, it still counts as the day before." />
       <OptionSheet
         title="Day starts at"
         isOpen={isPickerOpen}
