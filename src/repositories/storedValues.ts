@@ -46,6 +46,12 @@ export const STORED_COLLAPSED_TASK_IDS: StoredValue<string[]> = {
   defaultValue: [],
 };
 
+export const STORED_LAST_IMPORT_AREA_ID: StoredValue<string | null> = {
+  key: 'lastImportAreaId',
+  schema: v.string(),
+  defaultValue: null,
+};
+
 /** Resolves with the default when the key is missing. Rejects when its value is corrupt. */
 export async function readStoredValue<Value>(
   store: KeyValueStore,

@@ -9,6 +9,7 @@ import { addTestTask } from '../../../tests/helpers/tasks';
 import { archiveArea } from '../areas/areaWrites';
 import { updateSettings } from '../settings/updateSettings';
 import { cancelTask } from '../tasks/closeTasks';
+import { importChecklist } from './importChecklist';
 
 it('targets the first area and the planner date', async () => {
   const context = await createTestContext({ now: '2027-05-11T01:00' });
@@ -34,6 +35,21 @@ it('targets the area of the tasks that a rescan matches', async () => {
   expect(await createTestReview(context, ['Buy tea', 'Buy milk'])).toMatchObject({
     areaId: PERSONAL_AREA_ID,
   });
+});
+
+it('targets the area of the last import', async () => {
+  const context = await createTestContext();
+  await importChecklist(context, await createTestReview(context, ['Run'], FITNESS_AREA_ID));
+
+  expect(await createTestReview(context, ['Stretch'])).toMatchObject({ areaId: FITNESS_AREA_ID });
+});
+
+it('targets the first area when the area of the last import is archived', async () => {
+  const context = await createTestContext();
+  await importChecklist(context, await createTestReview(context, ['Run'], FITNESS_AREA_ID));
+  await archiveArea(context, FITNESS_AREA_ID);
+
+  expect(await createTestReview(context, ['Stretch'])).toMatchObject({ areaId: WORK_AREA_ID });
 });
 
 it('matches no task in an archived area', async () => {

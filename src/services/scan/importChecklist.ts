@@ -6,6 +6,7 @@ import type { Task } from '../../domain/tasks/Task';
 import type { TaskChange } from '../../domain/tasks/TaskChange';
 import { ValidationError } from '../../domain/ValidationError';
 import { hasImportRecord, saveImportRecords } from '../../repositories/importRecordRepository';
+import { STORED_LAST_IMPORT_AREA_ID, writeStoredValue } from '../../repositories/storedValues';
 import { saveTaskChanges } from '../../repositories/tasks/taskRepository';
 import type { ServiceContext } from '../ServiceContext';
 import { planClosing } from '../tasks/closeTasks';
@@ -40,6 +41,12 @@ export async function importChecklist(
   reminderOffsetMin: number | null = null,
 ): Promise<ImportResult> {
   const { result } = await runWrite(context, (scope) => writeImport(scope, review, reminderOffsetMin));
+  if (result.status === 'imported') {
+    // The tasks are committed, so a failure to store the next Review's default must not reject.
+    await writeStoredValue(context.keyValueStore, STORED_LAST_IMPORT_AREA_ID, review.areaId).catch(
+      context.logError,
+    );
+  }
   return result;
 }
 
