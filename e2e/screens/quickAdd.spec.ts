@@ -75,7 +75,7 @@ for (const name of ['Date', 'Time', 'Priority', 'Reminder', 'Repeat', 'Area', 'P
 defineScreenState('Parent picker without a match', async (page) => {
   await openPicker(page, 'Parent');
   await page.getByLabel('Filter tasks').fill('zebra');
-  await expect(page.getByText('No task matches')).toBeVisible();
+  await expect(page.getByText('No tasks match')).toBeVisible();
 });
 
 defineScreenState('Time picker with 12 hours', async (page) => {

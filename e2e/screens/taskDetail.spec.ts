@@ -27,6 +27,16 @@ defineScreenState('subtasks', async (page) => {
   await page.getByRole('button', { name: 'Add a subtask' }).scrollIntoViewIfNeeded();
 });
 
+defineScreenState('fourth level', async (page) => {
+  await openTask(page, 'Proofread pricing page');
+  await tapButton(page, 'Add a subtask');
+  await page.getByLabel('Task title').fill('Check the footnotes');
+  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: 'Dismiss' }).tap({ position: { x: 100, y: 10 } });
+  await tapButton(page, /^Check the footnotes/);
+  await expect(page.getByText('No room for subtasks')).toBeVisible();
+});
+
 defineScreenState('notifications off', async (page) => {
   await openTask(page, 'Send the quarterly budget', { notificationPermission: 'blocked' });
   await expect(page.getByText('Notifications are off')).toBeVisible();
@@ -61,7 +71,7 @@ defineScreenState('leaving without a title', async (page) => {
   await openTask(page, 'Draft launch email');
   await page.getByRole('textbox', { name: 'Title' }).clear();
   await tapButton(page, 'Back');
-  await expect(page.getByRole('dialog', { name: 'Discard your changes to the title?' })).toBeVisible();
+  await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
 });
 
 defineScreenState('deleted', async (page) => {

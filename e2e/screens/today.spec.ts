@@ -64,7 +64,7 @@ defineScreenState('loading', async (page) => {
 });
 
 defineScreenState('error', async (page) => {
-  await openToday(page);
+  await openToday(page, { notificationPermission: 'blocked' });
   await changeSettings(page, { storage: 'reads-fail', now: '2027-05-12T09:00' });
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
 });

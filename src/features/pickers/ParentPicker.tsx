@@ -15,7 +15,7 @@ const NO_OPTION_TEXT = {
   title: 'Nothing to put it under',
   message: 'A parent is another open task with room for a level below it.',
 };
-const NO_MATCH_TEXT = { title: 'No task matches', message: 'Try another word from its title.' };
+const NO_MATCH_TEXT = { title: 'No tasks match', message: 'Try another word from its title.' };
 
 interface ParentPickerProps extends Omit<PickerProps<string | null>, 'onChange'> {
   onChange: (parent: Task | null) => void;
@@ -66,6 +66,7 @@ function ParentSheet({
       renderItem={({ item: { task, area, ancestorTitles } }) => (
         <ListRow
           label={task.title}
+          maxLabelLineCount={2}
           subtitle={[area.name, ...ancestorTitles].join(' › ')}
           leading={<AreaIcon area={area} />}
           isSelected={task.id === value}

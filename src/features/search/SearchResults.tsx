@@ -35,7 +35,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
       <SearchMessage
         illustration={<UserAvatar expression="puzzled" />}
         title="No tasks match"
-        message="Check the spelling, or try fewer words."
+        message="Try other words, or fewer of them."
       />
     );
   }

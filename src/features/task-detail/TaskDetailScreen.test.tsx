@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   createTestContext,
   getPendingReminders,
@@ -41,6 +41,20 @@ it('returns to an open parent from the breadcrumb instead of opening it again', 
   await pressButton(/^Pack/);
 
   await pressButton('Open Move house');
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
+it('opens once on a double tap of a row', async () => {
+  await addTestTask(context, { title: 'Pay rent', dueDate: '2027-05-11' });
+  await renderApp(context);
+  const row = screen.getByRole('button', { name: 'Pay rent' });
+
+  await act(async () => {
+    await fireEvent.press(row);
+    await fireEvent.press(row);
+  });
   await pressButton('Back');
 
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();

@@ -15,8 +15,10 @@ export function useSaveBeforeRemove(drafts: readonly TextDraft[]): void {
     const unsavedFields = drafts.filter((_, index) => errors[index] !== null).map(({ field }) => field);
     if (unsavedFields.length === 0) return true;
     return showDiscardConfirmation({
-      title: `Discard your changes to the ${unsavedFields.join(' and ')}?`,
-      message: [...new Set(errors)].filter(Boolean).join(' '),
+      title: 'Discard your changes?',
+      message: [`The ${unsavedFields.join(' and ')} did not save.`, ...new Set(errors)]
+        .filter(Boolean)
+        .join(' '),
     });
   }
 

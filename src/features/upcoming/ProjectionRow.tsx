@@ -19,6 +19,7 @@ export function ProjectionRow({ item }: { item: ProjectionItem }): ReactElement 
     <GroupedRow isFirst={isFirst} isLast={isLast} style={styles.row}>
       <ListRow
         label={task.title}
+        maxLabelLineCount={2}
         subtitle={
           task.dueTime === null ? 'Repeats' : `Repeats at ${formatClockTime(task.dueTime, uses24HourClock)}`
         }

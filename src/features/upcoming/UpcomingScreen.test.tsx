@@ -39,14 +39,14 @@ it('shows a repeating task on its later days without a checkbox', async () => {
     title: 'Swim',
     dueDate: '2027-05-11',
     dueTime: '18:00',
-    repeatRule: { unit: 'day', interval: 4, weekdays: [] },
+    repeatRule: { unit: 'week', interval: 1, weekdays: [2, 6] },
   });
   await renderApp(context);
 
   await pressButton('Upcoming');
   await pressButton('Saturday 15 May, 1 open task');
 
-  expect(screen.getByRole('button', { name: 'Swim, Repeats at 18:00' })).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: 'Swim, Repeats at 18:00' })).toHaveLength(2);
   expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen();
 });
 

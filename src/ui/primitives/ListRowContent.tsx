@@ -7,6 +7,8 @@ import { Typography } from './Typography';
 
 export interface ListRowContentProps {
   label: string;
+  /** Truncates a longer `label`. */
+  maxLabelLineCount?: number;
   subtitle?: string;
   value?: string;
   icon?: IconName;
@@ -22,6 +24,7 @@ export interface ListRowContentProps {
 
 export function ListRowContent({
   label,
+  maxLabelLineCount,
   subtitle,
   value,
   icon,
@@ -41,6 +44,7 @@ export function ListRowContent({
           <Typography
             variant={isLabelStrong ? 'bodyMedium' : 'body'}
             tone={tone ?? (isLabelStrong ? 'primary' : 'secondary')}
+            numberOfLines={maxLabelLineCount}
             style={styles.shrinkable}
           >
             {label}
