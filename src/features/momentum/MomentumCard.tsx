@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { calculateMomentum } from '../../domain/momentum/momentum';
-import { getMomentumDay } from '../../services/momentum/getMomentumDay';
+import type { MomentumDay } from '../../domain/momentum/momentum';
 import { Icon } from '../../ui/primitives/Icon';
 import { PressableBase } from '../../ui/primitives/PressableBase';
 import { ProgressBar } from '../../ui/primitives/ProgressBar';
@@ -10,17 +9,13 @@ import { createThemedStyles } from '../../ui/theme/createThemedStyles';
 import { layout } from '../../ui/theme/layout';
 import { radii } from '../../ui/theme/radii';
 import { spacing } from '../../ui/theme/spacing';
-import { useServiceQuery, useSession } from '../session';
 import { MOMENTUM_PARTS } from './momentumParts';
 import { MomentumRing } from './MomentumRing';
 import { MomentumSheet } from './MomentumSheet';
 
 /** Today's score with its three parts. Pressing it opens the explanation. */
-export function MomentumCard(): ReactElement {
+export function MomentumCard({ day }: { day: MomentumDay }): ReactElement {
   const styles = useStyles();
-  const today = useSession((state) => state.today);
-  const query = useServiceQuery(['momentumDay', today], (context) => getMomentumDay(context, today));
-  const day = query.data ?? calculateMomentum(today, []);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const partLabels = MOMENTUM_PARTS.map(
     ({ label, field, maxPoints }) => `${label} ${day[field]}/${maxPoints}`,

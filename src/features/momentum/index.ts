@@ -1,2 +1,3 @@
 export { MomentumBreakdown } from './MomentumBreakdown';
 export { MomentumCard } from './MomentumCard';
+export { useMomentumDay } from './useMomentumDay';

@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef, useState } from 'react';
 import { LANDSCAPE_FOREGROUNDS } from '../../ui/illustrations/landscape/landscapePalette';
 import { Screen } from '../../ui/primitives/Screen';
+import { layout } from '../../ui/theme/layout';
 import { spacing } from '../../ui/theme/spacing';
 import { useTabBarClearance } from '../../ui/theme/useTabBarClearance';
 import { useQuickAddDefaults } from '../quick-add';
@@ -15,7 +16,7 @@ import { TodayListItem } from './TodayListItem';
 import { useTodayPlan } from './useTodayPlan';
 
 export function TodayScreen(): ReactElement {
-  const { today, status, items, overdueCount } = useTodayPlan();
+  const { today, momentumDay, status, items, overdueCount } = useTodayPlan();
   const timeOfDay = useTimeOfDay();
   const paddingBottom = useTabBarClearance();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -32,10 +33,17 @@ export function TodayScreen(): ReactElement {
         ref={listRef}
         data={items}
         keyExtractor={(item) => item.key}
+        drawDistance={layout.listDrawDistance}
         getItemType={(item) => item.type}
         renderItem={({ item }) => <TodayListItem item={item} today={today} />}
         ListHeaderComponent={
-          <TodayHeader today={today} timeOfDay={timeOfDay} status={status} overdueCount={overdueCount} />
+          <TodayHeader
+            today={today}
+            timeOfDay={timeOfDay}
+            momentumDay={momentumDay}
+            status={status}
+            overdueCount={overdueCount}
+          />
         }
         ListEmptyComponent={
           status === 'empty' ? <TodayEmptyState /> : <QueryFallback isError={status === 'error'} />

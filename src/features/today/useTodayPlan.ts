@@ -1,15 +1,19 @@
 import type { IsoDate } from '../../domain/dates/isoDate';
+import type { MomentumDay } from '../../domain/momentum/momentum';
 import { isOverdue } from '../../domain/tasks/carry';
 import type { Task } from '../../domain/tasks/Task';
+import { listAreas } from '../../services/areas/areaQueries';
+import type { ServiceContext } from '../../services/ServiceContext';
 import { listTodayTasks } from '../../services/tasks/listTodayTasks';
+import { useMomentumDay } from '../momentum';
 import { useServiceQuery, useSession } from '../session';
-import { useAreas } from '../tasks';
 import { buildTodayItems, type TodayItem } from './buildTodayItems';
 
 export type PlanStatus = 'loading' | 'error' | 'empty' | 'open' | 'done';
 
 interface TodayPlan {
   today: IsoDate;
+  momentumDay: MomentumDay;
   status: PlanStatus;
   items: TodayItem[];
   overdueCount: number;
@@ -17,19 +21,24 @@ interface TodayPlan {
 
 export function useTodayPlan(): TodayPlan {
   const today = useSession((state) => state.today);
-  const tasksQuery = useServiceQuery(['todayTasks', today], (context) => listTodayTasks(context, today));
-  const areasQuery = useAreas();
+  // Reads run in the order of their hooks. This one is first, so that the ring does not wait for the list.
+  const momentumDay = useMomentumDay(today);
+  const { data: items, isError } = useServiceQuery(['todayItems', today], (context) =>
+    readItems(context, today),
+  );
 
-  const tasks = tasksQuery.data;
-  const areas = areasQuery.data;
-  if (tasksQuery.isError || areasQuery.isError) return { today, status: 'error', items: [], overdueCount: 0 };
-  if (!tasks || !areas) return { today, status: 'loading', items: [], overdueCount: 0 };
-  return {
-    today,
-    status: getLoadedStatus(tasks),
-    items: buildTodayItems(areas, tasks),
-    overdueCount: tasks.filter((task) => isOverdue(task, today)).length,
-  };
+  if (isError || !items) {
+    return { today, momentumDay, status: isError ? 'error' : 'loading', items: [], overdueCount: 0 };
+  }
+  const tasks = items.flatMap((item) => (item.type === 'task' ? item.task : []));
+  const overdueCount = tasks.filter((task) => isOverdue(task, today)).length;
+  return { today, momentumDay, status: getLoadedStatus(tasks), items, overdueCount };
+}
+
+/** A query keeps the identity of each unchanged item in its result, which lets the list skip that row. */
+async function readItems(context: ServiceContext, today: IsoDate): Promise<TodayItem[]> {
+  const [areas, tasks] = await Promise.all([listAreas(context), listTodayTasks(context, today)]);
+  return buildTodayItems(areas, tasks);
 }
 
 function getLoadedStatus(tasks: readonly Task[]): PlanStatus {
