@@ -1,16 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { createClockTime } from '../../domain/dates/clockTime';
 import { formatClockTime } from '../../domain/dates/dateLabels';
-import { MAX_DAY_START_HOUR } from '../../domain/dates/plannerDate';
-import { OptionSheet } from '../../ui/overlays/OptionSheet';
 import { ListGroup } from '../../ui/primitives/ListGroup';
 import { ListRow } from '../../ui/primitives/ListRow';
 import { SectionLabel } from '../../ui/primitives/SectionLabel';
 import { useSession } from '../session';
+import { DayStartPicker } from './DayStartPicker';
 import { SectionNote } from './SectionNote';
 import { useSettings } from './useSettings';
-
-const DAY_START_HOURS = Array.from({ length: MAX_DAY_START_HOUR + 1 }, (_, hour) => hour);
 
 export function DayStartSection(): ReactElement {
   const { settings, saveSettings } = useSettings();
@@ -33,13 +30,12 @@ export function DayStartSection(): ReactElement {
         />
       </ListGroup>
       <SectionNote text="Up late? Until this hour, it still counts as the day before." />
-      <OptionSheet
-        title="Day starts at"
+      <DayStartPicker
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        options={DAY_START_HOURS.map((hour) => ({ value: hour, label: formatHour(hour) }))}
+        formatHour={formatHour}
         value={settings.dayStartHour}
-        onSelect={(dayStartHour) => saveSettings({ dayStartHour })}
+        onChange={(dayStartHour) => saveSettings({ dayStartHour })}
       />
     </>
   );
