@@ -46,7 +46,7 @@ defineScreenState('camera blocked', async (page) => {
 defineScreenState('camera failed', async (page) => {
   await page.route('**/sample-pages/*.jpg', (route) => route.abort());
   await openScan(page);
-  await expect(page.getByText('The camera is not responding')).toBeVisible();
+  await expect(page.getByText('The camera isn’t working')).toBeVisible();
 });
 
 defineScreenState('recognition', async (page) => {
@@ -64,7 +64,7 @@ defineScreenState('no text', async (page) => {
 defineScreenState('recognition failed', async (page) => {
   await openScan(page, { recognizer: 'throws' });
   await tapButton(page, 'Take photo');
-  await expect(page.getByText('That page could not be read')).toBeVisible();
+  await expect(page.getByText('That page couldn’t be read')).toBeVisible();
 });
 
 defineScreenState('recognition timed out', async (page) => {
@@ -81,7 +81,7 @@ defineScreenState('corrupt file', async (page) => {
   await openScan(page);
   await tapButton(page, 'Choose from photos');
   await pickPhotoFile(page, { name: 'list.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a JPEG') });
-  await expect(page.getByRole('heading', { name: 'That photo could not be opened' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'That photo didn’t open' })).toBeVisible();
 });
 
 defineScreenState('review', async (page) => {

@@ -14,7 +14,7 @@ export function ReviewBanners(): ReactElement {
   const hasMatches = lines.some((line) => line.match);
   const matchMessage = lines.some(isLineKept)
     ? 'Some of these are already in your plan, so they won’t be added twice.'
-    : 'Nothing new on this page. Your plan is already up to date.';
+    : 'Nothing new on this page. These tasks are all in your plan already.';
   return (
     <>
       {hasMatches && <Banner icon="link" message={matchMessage} style={styles.banner} />}

@@ -8,7 +8,7 @@ import type { ScanFailure } from './useScanFlow';
 const FAILURE_TEXTS: Record<ScanFailure, { title: string; message: string }> = {
   noText: { title: 'No list found — try better light or a flatter page.', message: 'No import was used.' },
   unreadableImage: {
-    title: 'That photo could not be opened',
+    title: 'That photo didn’t open',
     message: 'The file may be damaged. Take a new photo or choose another. No import was used.',
   },
   timedOut: {
@@ -16,12 +16,12 @@ const FAILURE_TEXTS: Record<ScanFailure, { title: string; message: string }> = {
     message: 'Try again with only the list in the frame. No import was used.',
   },
   failed: {
-    title: 'That page could not be read',
-    message: 'Something went wrong while reading it. No import was used.',
+    title: 'That page couldn’t be read',
+    message: 'Try again, or choose another photo. No import was used.',
   },
   cameraFailed: {
-    title: 'The camera is not responding',
-    message: 'Close other apps that use it and try again, or use a photo you already have.',
+    title: 'The camera isn’t working',
+    message: 'Close other apps that use it and try again, or choose a photo.',
   },
 };
 

@@ -30,7 +30,7 @@ describe('a failed recognition shows a message, leaves no image and uses no impo
 
     await scanPage(context, ['Buy milk']);
 
-    await expectFailure('That photo could not be opened');
+    await expectFailure('That photo didn’t open');
   });
 
   it('for a recognizer that throws', async () => {
@@ -38,7 +38,7 @@ describe('a failed recognition shows a message, leaves no image and uses no impo
 
     await scanPage(context, ['Buy milk']);
 
-    await expectFailure('That page could not be read');
+    await expectFailure('That page couldn’t be read');
   });
 
   it('for a recognizer that hangs', async () => {
@@ -112,5 +112,5 @@ it('reports a failed capture', async () => {
 
   await scanPage(context, ['Buy milk']);
 
-  expect(screen.getByText('The camera is not responding')).toBeOnTheScreen();
+  expect(screen.getByText('The camera isn’t working')).toBeOnTheScreen();
 });

@@ -60,7 +60,7 @@ export function useScanFlow(preferredAreaId: string | undefined): ScanFlow {
         const photoUri = await photoPicker.pickPhoto();
         if (photoUri !== null) recognizePhoto(photoUri);
       },
-      { failureMessage: 'That photo could not be opened. Choose another one.' },
+      { failureMessage: 'That photo didn’t open. Choose another one.' },
     );
   }
 
