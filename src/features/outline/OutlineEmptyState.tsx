@@ -1,39 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../ui/primitives/Button';
-import { EmptyState } from '../../ui/primitives/EmptyState';
-import { spacing } from '../../ui/theme/spacing';
-import { UserAvatar } from '../avatar';
-import { useQuickAdd } from '../quick-add';
-import { useOpenScan } from '../scan';
+import { EmptyPlanState } from '../empty-plan';
 
-interface OutlineEmptyStateProps {
-  areaId: string;
-  hasCompletedTasks: boolean;
-}
-
-export function OutlineEmptyState({ areaId, hasCompletedTasks }: OutlineEmptyStateProps): ReactElement {
-  const { openQuickAdd } = useQuickAdd();
-  const openScan = useOpenScan();
-  return (
-    <EmptyState
-      title={hasCompletedTasks ? 'All done here' : 'No tasks here yet'}
-      message={hasCompletedTasks ? 'Add whatever comes next.' : 'Add one, then break it into steps.'}
-      illustration={<UserAvatar expression={hasCompletedTasks ? 'happy' : 'idle'} />}
-      actions={
-        <>
-          <Button label="Add a task" icon="plus" onPress={() => openQuickAdd({ areaId })} />
-          <Button
-            label="Scan a list"
-            icon="camera"
-            variant="secondary"
-            onPress={() => openScan({ areaId })}
-          />
-        </>
-      }
-      style={styles.state}
+export function OutlineEmptyState({ hasCompletedTasks }: { hasCompletedTasks: boolean }): ReactElement {
+  return hasCompletedTasks ? (
+    <EmptyPlanState title="All done here" message="Add whatever comes next." expression="happy" />
+  ) : (
+    <EmptyPlanState
+      title="No tasks here yet"
+      message="Add one, then break it into steps."
+      expression="idle"
     />
   );
 }
-
-const styles = StyleSheet.create({ state: { paddingVertical: spacing.xxxl } });

@@ -59,7 +59,7 @@ export function OutlineList({
       case 'completedHeader':
         return <CompletedHeader section={outline.completed} onPress={outline.toggleCompleted} />;
       case 'emptyState':
-        return <OutlineEmptyState areaId={area.id} hasCompletedTasks={outline.completed.rootCount > 0} />;
+        return <OutlineEmptyState hasCompletedTasks={outline.completed.rootCount > 0} />;
     }
   }
 
