@@ -1,4 +1,5 @@
 import { openApp } from '../support/app';
+import { dismissSheet } from '../support/dismissSheet';
 import { expect, test } from '../support/test';
 
 test('a task added on a day chosen in the month appears under that day', async ({ page }) => {
@@ -10,7 +11,7 @@ test('a task added on a day chosen in the month appears under that day', async (
   await page.getByRole('button', { name: 'Add a task on 19 May' }).tap();
   await page.getByLabel('Task title').fill('Collect the parcel');
   await page.getByRole('button', { name: 'Add task' }).tap();
-  await page.getByRole('button', { name: 'Dismiss' }).tap({ position: { x: 100, y: 200 } });
+  await dismissSheet(page);
 
   await expect(page.getByRole('checkbox', { name: 'Collect the parcel' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Wednesday 19 May, 1 open task/ })).toBeVisible();

@@ -14,17 +14,23 @@ import { longPressElement, startTouch } from '../support/gestures';
 import { finishOnboarding } from '../support/onboarding';
 import { expect } from '../support/test';
 
-async function startDrag(page: Page, title: string, offset: { x: number; y: number }) {
+/** Centres the row, because the tab bar covers it on a small screen. */
+async function openAtRow(page: Page, title: string) {
   await openWorkOutline(page);
-  const touch = await startTouch(getOutlineRow(page, title));
+  const row = getOutlineRow(page, title);
+  await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  return row;
+}
+
+async function startDrag(page: Page, title: string, offset: { x: number; y: number }) {
+  const touch = await startTouch(await openAtRow(page, title));
   await touch.waitForLongPress();
   await touch.moveBy(offset);
   await expect(page.getByTestId('drop-indicator')).toBeVisible();
 }
 
 async function openTaskMenu(page: Page) {
-  await openWorkOutline(page);
-  await longPressElement(getOutlineRow(page, 'Send the quarterly budget'));
+  await longPressElement(await openAtRow(page, 'Send the quarterly budget'));
   await expect(page.getByRole('button', { name: 'Add a subtask' })).toBeVisible();
 }
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { changeSettings, openApp, type AppSettings } from '../support/app';
 import { defineScreenState } from '../support/defineScreenState';
+import { dismissSheet } from '../support/dismissSheet';
 import { expect } from '../support/test';
 
 async function openQuickAdd(page: Page, text: string, settings: AppSettings = {}) {
@@ -64,7 +65,7 @@ defineScreenState('failed save behind the next title', async (page) => {
 
 defineScreenState('discard dialog', async (page) => {
   await openQuickAdd(page, 'Call dentist');
-  await page.getByRole('button', { name: 'Dismiss' }).tap();
+  await dismissSheet(page);
   await expect(page.getByRole('dialog', { name: 'Discard this task?' })).toBeVisible();
 });
 

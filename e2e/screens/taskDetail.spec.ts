@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { changeSettings, openApp, type AppSettings } from '../support/app';
 import { openWorkOutline } from '../support/areas';
 import { defineScreenState } from '../support/defineScreenState';
+import { dismissSheet } from '../support/dismissSheet';
 import { expect } from '../support/test';
 
 function tapButton(page: Page, name: string | RegExp) {
@@ -32,7 +33,7 @@ defineScreenState('fourth level', async (page) => {
   await tapButton(page, 'Add a subtask');
   await page.getByLabel('Task title').fill('Check the footnotes');
   await page.keyboard.press('Enter');
-  await page.getByRole('button', { name: 'Dismiss' }).tap({ position: { x: 100, y: 10 } });
+  await dismissSheet(page);
   await tapButton(page, /^Check the footnotes/);
   await expect(page.getByText('No room for subtasks')).toBeVisible();
 });

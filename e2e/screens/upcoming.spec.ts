@@ -19,8 +19,8 @@ defineScreenState('week', async (page) => {
 
 defineScreenState('month', async (page) => {
   await openUpcoming(page);
+  await page.getByRole('button', { name: /^Sunday 16 May/ }).tap();
   await page.getByRole('button', { name: 'May 2027, show month' }).tap();
-  await page.getByRole('button', { name: /^Wednesday 19 May/ }).tap();
   await expect(page.getByText('Nothing planned yet')).toBeVisible();
 });
 

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { dismissSheet } from './dismissSheet';
 import { expect } from './test';
 
 const LONGEST_TITLE = 'Compare each price with the signed paper contract '.repeat(4);
@@ -10,6 +11,6 @@ export async function addLongestTask(page: Page) {
     .getByLabel('Task title')
     .fill(`${LONGEST_TITLE}every weekday 10am !high remind me 15 min before`);
   await page.keyboard.press('Enter');
-  await page.getByRole('button', { name: 'Dismiss' }).tap({ position: { x: 100, y: 10 } });
+  await dismissSheet(page);
   await expect(page.getByRole('checkbox', { name: /^Compare each price/ })).toBeVisible();
 }

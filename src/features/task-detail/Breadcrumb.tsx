@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Area } from '../../domain/areas/Area';
 import type { Task } from '../../domain/tasks/Task';
@@ -35,7 +35,7 @@ export function Breadcrumb({ area, ancestors }: BreadcrumbProps): ReactElement {
         </Typography>
       </PressableBase>
       {ancestors.map(({ id, title }) => (
-        <Fragment key={id}>
+        <View key={id} style={styles.ancestor}>
           <Icon name="chevron-right" size="sm" tone="secondary" />
           <PressableBase
             label={`Open ${title}`}
@@ -46,7 +46,7 @@ export function Breadcrumb({ area, ancestors }: BreadcrumbProps): ReactElement {
               {title}
             </Typography>
           </PressableBase>
-        </Fragment>
+        </View>
       ))}
     </View>
   );
@@ -56,10 +56,12 @@ const styles = StyleSheet.create({
   breadcrumb: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
     marginBottom: -spacing.sm,
     paddingLeft: spacing.xs,
   },
+  ancestor: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   link: {
     flexShrink: 1,
     flexDirection: 'row',
