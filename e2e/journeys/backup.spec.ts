@@ -21,6 +21,7 @@ test('an export brings the planner back after all data is deleted', async ({ pag
 
   await pickExportFile(page, await download.path());
   await page.getByRole('button', { name: 'Restore', exact: true }).tap();
+  await page.getByRole('button', { name: 'Turn on reminders' }).tap();
   await expect(page.getByText('Your data is restored.')).toBeVisible();
 
   await openApp(page);
