@@ -12,6 +12,9 @@ import type { PaywallState } from './usePaywall';
 
 const LEGAL_ROUTE_NAMES = ['Terms', 'Privacy'] as const;
 
+/** The footer does not scroll, and larger terms would leave no room for the plans on a small phone. */
+const MAX_TERMS_FONT_SCALE = 1.35;
+
 interface PaywallFooterProps {
   paywall: PaywallState;
   hasDivider: boolean;
@@ -40,7 +43,12 @@ export function PaywallFooter({ paywall, hasDivider }: PaywallFooterProps): Reac
     <ActionFooter hasDivider={hasDivider}>
       {banner}
       {selectedPlan && (
-        <Typography variant="footnote" tone="secondary" align="center">
+        <Typography
+          variant="footnote"
+          tone="secondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_TERMS_FONT_SCALE}
+        >
           {formatPlanTerms(selectedPlan)}. Renews automatically until you cancel in your store account.
           Inktrail works without Pro.
         </Typography>

@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useShallow } from 'zustand/react/shallow';
 import { formatCount } from '../../domain/text/formatCount';
@@ -17,12 +17,16 @@ import { useReviewState } from './reviewStore';
 /** The height of a line's note and toolbar and of the footer, which lie between the cursor and the keyboard. */
 const CURSOR_CLEARANCE = 204;
 
+/** With large text the toolbar wraps and the footer grows, but the cursor must stay on the screen. */
+const MAX_CLEARANCE_SCALE = 1.5;
+
 export function ReviewList(): ReactElement {
   const lineIds = useReviewState(useShallow((state) => state.lines.map((line) => line.id)));
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const bottomOffset = CURSOR_CLEARANCE * Math.min(useWindowDimensions().fontScale, MAX_CLEARANCE_SCALE);
 
   return (
-    <ScreenScrollView ref={scrollViewRef} bottomOffset={CURSOR_CLEARANCE}>
+    <ScreenScrollView ref={scrollViewRef} bottomOffset={bottomOffset}>
       <ImportTarget />
       <ReviewBanners />
       <SectionLabel
