@@ -37,7 +37,7 @@ export function AddedConfirmation({ task, onAddSubtask }: AddedConfirmationProps
           <Typography variant="label" numberOfLines={1}>
             {task.title}
           </Typography>
-          <Typography variant="caption" tone="secondary" numberOfLines={1} ellipsizeMode="middle">
+          <Typography variant="caption" tone="secondary" numberOfLines={2}>
             {message}
           </Typography>
         </View>
