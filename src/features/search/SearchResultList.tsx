@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Area } from '../../domain/areas/Area';
 import type { TaskListItem } from '../../domain/tasks/Task';
@@ -22,7 +23,8 @@ interface SearchResultListProps {
 }
 
 export function SearchResultList({ query, tasks, areas, hasMore }: SearchResultListProps): ReactElement {
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.xxl;
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, keyboardHeight) + spacing.xxl;
   const listRef = useRef<FlashListRef<SearchItem>>(null);
   useEffect(() => listRef.current?.scrollToTop(), [query]);
 
