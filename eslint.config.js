@@ -64,6 +64,8 @@ module.exports = defineConfig([
     extends: [typescriptEslint.configs.strict],
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      // tsc checks namespace members, and this rule misses some that a library re-exports.
+      'import/namespace': 'off',
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'no-empty': 'error',
     },

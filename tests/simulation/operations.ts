@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDaysToIsoDate } from '../../src/domain/dates/isoDate';
 import { REPEAT_UNITS } from '../../src/domain/recurrence/RepeatRule';
 import { PRIORITIES, type Task } from '../../src/domain/tasks/Task';

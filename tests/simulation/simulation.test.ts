@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { exportBackup } from '../../src/services/backup/exportBackup';
 import { undoLastWrite } from '../../src/services/write/undoLastWrite';
 import { createTestContext } from '../helpers/createTestContext';

@@ -1,5 +1,5 @@
 import type { ColourName } from '../palettes/basePalette';
-import { LANTERN, PEBBLES, RIPPLES, ROCKS } from './outdoors';
+import { LANTERN, GRAVEL, RIPPLES, ROCKS } from './outdoors';
 import { GRASS, PALM } from './plants';
 import { SAILBOAT, SEA_SPRITES } from './sea';
 import { createGlow, createShadow, drawDots, drawEllipse, embedSprite } from './shapes';
@@ -137,7 +137,7 @@ export const COAST: LandscapeArtwork = {
     largeObjects: [PARASOL, BEACH_HUTS, SANDCASTLE],
     trees: [PALM],
     smallObjects: [CRAB, ROCKS, STARFISH, LANTERN],
-    details: [SHELL, RIPPLES, GRASS, PEBBLES, RIPPLES],
+    details: [SHELL, RIPPLES, GRASS, GRAVEL, RIPPLES],
   },
   seaSprites: SEA_SPRITES,
 };

@@ -1,4 +1,4 @@
-import { CAMP, PEBBLES, POND, RIPPLES, ROCKS } from './outdoors';
+import { CAMP, GRAVEL, POND, RIPPLES, ROCKS } from './outdoors';
 import { FERN, GRASS, PALM } from './plants';
 import { createGlow, createShadow, drawDots, drawEllipse, embedSprite } from './shapes';
 import type { LandscapeArtwork, Sprite } from './Sprite';
@@ -139,6 +139,6 @@ export const DESERT: LandscapeArtwork = {
     largeObjects: [CAMEL, RUINS, OASIS, MESA, CAMP],
     trees: [SAGUARO, PRICKLY_PEAR, SAGUARO, PALM, ROCKS, MESA],
     smallObjects: [PRICKLY_PEAR, RIPPLES, URNS, FERN, RIPPLES, ROCKS],
-    details: [RIPPLES, PEBBLES, GRASS],
+    details: [RIPPLES, GRAVEL, GRASS],
   },
 };

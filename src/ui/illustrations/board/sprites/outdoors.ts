@@ -11,7 +11,7 @@ export const ROCKS: Sprite = {
   ],
 };
 
-export const PEBBLES: Sprite = {
+export const GRAVEL: Sprite = {
   width: 18,
   height: 7,
   shapes: [

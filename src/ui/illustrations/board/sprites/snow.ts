@@ -1,5 +1,5 @@
 import { MOUNTAINS, SNOW_CAPS, WOODED_HILLS } from './horizons';
-import { CAMP, LANTERN, LOG_CABIN, PEBBLES, POND, RIPPLES, ROCKS, SIGNPOST } from './outdoors';
+import { CAMP, LANTERN, LOG_CABIN, GRAVEL, POND, RIPPLES, ROCKS, SIGNPOST } from './outdoors';
 import { PINE } from './plants';
 import { createGlow, createShadow, drawCircle, drawDots, embedSprite } from './shapes';
 import type { LandscapeArtwork, Sprite } from './Sprite';
@@ -117,6 +117,6 @@ export const SNOW: LandscapeArtwork = {
     largeObjects: [IGLOO, PEAK, POND, SNOWY_CABIN, PEAK, CAMP],
     trees: [SNOWY_PINE],
     smallObjects: [SNOWMAN, ROCKS, LANTERN, SNOWY_PINE, SLEDGE, ROCKS, SIGNPOST, SNOWY_PINE],
-    details: [RIPPLES, SNOWFLAKE, PEBBLES],
+    details: [RIPPLES, SNOWFLAKE, GRAVEL],
   },
 };
