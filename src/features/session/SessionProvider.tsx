@@ -9,10 +9,13 @@ import { SessionContext } from './useSession';
 /** The database is local and changes only through commits, so a result stays fresh until the next one. */
 const QUERY_OPTIONS = { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false } as const;
 
-/** Cancels first, because a read that began before the commit would store its result as fresh. */
-async function refreshQueries(queryClient: QueryClient): Promise<void> {
-  await queryClient.cancelQueries();
-  await queryClient.invalidateQueries();
+/**
+ * Cancels first, because a read that began before the commit would store its result as fresh.
+ * Does not await the cancellation, so that the new reads are queued before the reminder reconciliation.
+ */
+function refreshQueries(queryClient: QueryClient): void {
+  void queryClient.cancelQueries();
+  void queryClient.invalidateQueries();
 }
 
 interface SessionProviderProps {
@@ -27,7 +30,7 @@ export function SessionProvider({ context, children }: SessionProviderProps): Re
   useEffect(
     () =>
       context.session.subscribe((state, previousState) => {
-        if (state.commitCount !== previousState.commitCount) void refreshQueries(queryClient);
+        if (state.commitCount !== previousState.commitCount) refreshQueries(queryClient);
       }),
     [context, queryClient],
   );
