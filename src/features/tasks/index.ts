@@ -1,5 +1,4 @@
 export { AreaIcon } from './AreaIcon';
-export { SwipeableTaskRow } from './SwipeableTaskRow';
 export { TaskRow, type TaskRowAction } from './TaskRow';
 export { useAreas } from './useAreas';
 export { useCarryTask } from './useCarryTask';
