@@ -1,8 +1,12 @@
 import { openSqlConnection } from './openSqlConnection';
 
+const mockStatement = {
+  executeAsync: jest.fn(async ([value]) => ({ getAllAsync: async () => [{ value }] })),
+};
+
 const mockDatabase = {
   execAsync: jest.fn(),
-  runAsync: jest.fn(),
+  prepareAsync: jest.fn(async () => mockStatement),
   getAllAsync: jest.fn(),
   closeAsync: jest.fn(),
 };
@@ -24,18 +28,36 @@ it('binds the parameters of a statement', async () => {
 
   await connection.runStatement('INSERT INTO notes VALUES (?, ?)', ["it's", null]);
 
-  expect(mockDatabase.runAsync).toHaveBeenCalledWith('INSERT INTO notes VALUES (?, ?)', ["it's", null]);
+  expect(mockStatement.executeAsync).toHaveBeenCalledWith(["it's", null]);
 });
 
 it('returns the rows of a parameterized query', async () => {
-  mockDatabase.getAllAsync.mockImplementationOnce(async (_sql, [value]) => [{ value }]);
   const connection = await openSqlConnection();
 
   expect(await connection.selectRows('SELECT ? AS value', [7])).toEqual([{ value: 7 }]);
 });
 
+it('prepares a repeated statement once', async () => {
+  const connection = await openSqlConnection();
+
+  await connection.selectRows('SELECT ? AS value', [1]);
+  await connection.selectRows('SELECT ? AS value', [2]);
+
+  expect(mockDatabase.prepareAsync.mock.calls).toEqual([['SELECT ? AS value']]);
+});
+
+it('runs a bulk insert without keeping its statement', async () => {
+  const connection = await openSqlConnection();
+  const values = Array.from({ length: 100 }, (_, index) => index);
+  const sql = `INSERT INTO notes VALUES ${values.map(() => '(?)').join()}`;
+
+  await connection.runStatement(sql, values);
+
+  expect(mockDatabase.getAllAsync).toHaveBeenCalledWith(sql, values);
+});
+
 it('rejects when a statement fails', async () => {
-  mockDatabase.runAsync.mockRejectedValueOnce(new Error('database or disk is full'));
+  mockStatement.executeAsync.mockRejectedValueOnce(new Error('database or disk is full'));
   const connection = await openSqlConnection();
 
   await expect(connection.runStatement('DELETE FROM notes')).rejects.toThrow('disk is full');

@@ -1,17 +1,31 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-import type { SqlConnection } from '../Database';
+import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import type { SqlConnection, SqlValue } from '../Database';
 
 const DATABASE_FILE_NAME = 'inktrail.db';
 
+/** The SQL of a bulk insert differs with its row count, so keeping its statement would only use memory. */
+const MAX_CACHED_PARAMETER_COUNT = 32;
+
 export async function openSqlConnection(): Promise<SqlConnection> {
   const database = await openDatabaseAsync(DATABASE_FILE_NAME);
+  // Reuse saves two native calls a statement. `closeAsync` finalizes the statements.
+  const statementsBySql = new Map<string, SQLiteStatement>();
+
+  async function executeSql<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
+    if (parameters.length > MAX_CACHED_PARAMETER_COUNT)
+      return database.getAllAsync<Row>(sql, [...parameters]);
+    const statement = statementsBySql.get(sql) ?? (await database.prepareAsync(sql));
+    statementsBySql.set(sql, statement);
+    const result = await statement.executeAsync<Row>([...parameters]);
+    return result.getAllAsync();
+  }
 
   return {
     runScript: (sql) => database.execAsync(sql),
-    async runStatement(sql, parameters = []) {
-      await database.runAsync(sql, [...parameters]);
+    async runStatement(sql, parameters) {
+      await executeSql(sql, parameters);
     },
-    selectRows: (sql, parameters = []) => database.getAllAsync(sql, [...parameters]),
+    selectRows: executeSql,
     close: () => database.closeAsync(),
   };
 }
