@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Icon, type IconName } from '../ui/primitives/Icon';
 import { PressableBase } from '../ui/primitives/PressableBase';
+import { TAB_ROLE } from '../ui/primitives/tabRole';
 import { Typography } from '../ui/primitives/Typography';
 import { createThemedStyles } from '../ui/theme/createThemedStyles';
 import { radii } from '../ui/theme/radii';
@@ -25,7 +26,7 @@ export function TabBarItem({ routeName, isSelected, onPress }: TabBarItemProps):
   const tone = isSelected ? 'accent' : 'secondary';
   return (
     <PressableBase
-      role="tab"
+      role={TAB_ROLE}
       label={label}
       aria-selected={isSelected}
       onPress={onPress}

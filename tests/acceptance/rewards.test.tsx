@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { markTaskDone } from '../../src/services/tasks/closeTasks';
 import { createTestContext } from '../helpers/createTestContext';
-import { pressControl, renderApp } from '../helpers/renderApp';
+import { pressControl, pressTab, renderApp } from '../helpers/renderApp';
 import { addCompletedTasks, addTestTask } from '../helpers/tasks';
 
 it('acceptance 8: unticking a completed task of weight 2 takes back 20 XP and 1 coin', async () => {
@@ -10,13 +10,13 @@ it('acceptance 8: unticking a completed task of weight 2 takes back 20 XP and 1 
   const task = await addTestTask(context, { title: 'Pay rent', dueDate: '2027-05-11', weight: 2 });
   await markTaskDone(context, task.id);
   await renderApp(context);
-  await pressControl('tab', 'Adventure');
+  await pressTab('Adventure');
   expect(screen.getByLabelText('Level 0, 50 of 100 XP')).toBeOnTheScreen();
   expect(screen.getByLabelText('Balance: 4 coins')).toBeOnTheScreen();
 
-  await pressControl('tab', 'Today');
+  await pressTab('Today');
   await pressControl('checkbox', 'Pay rent');
-  await pressControl('tab', 'Adventure');
+  await pressTab('Adventure');
 
   expect(screen.getByLabelText('Level 0, 30 of 100 XP')).toBeOnTheScreen();
   expect(screen.getByLabelText('Balance: 3 coins')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeDependencies } from '../fakes/createFakeDependencies';
-import { pressButton, pressControl, renderApp } from '../helpers/renderApp';
+import { pressButton, pressTab, renderApp } from '../helpers/renderApp';
 
 /** The store account has a subscription, which this installation learns of only through Restore. */
 async function restoreOnFreshInstall() {
@@ -28,7 +28,7 @@ it('acceptance 9: Restore on a fresh install unlocks History', async () => {
 it('acceptance 9: Restore on a fresh install makes premium boards selectable', async () => {
   await restoreOnFreshInstall();
 
-  await pressControl('tab', 'Adventure');
+  await pressTab('Adventure');
   await pressButton(/^Choose a board/);
   await pressButton(/^Starfall Ridge/);
 

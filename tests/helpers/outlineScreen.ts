@@ -2,11 +2,11 @@ import { act } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import type { FakeDependencies } from '../fakes/createFakeDependencies';
-import { pressButton, pressControl, renderApp, waitForIdle } from './renderApp';
+import { pressButton, pressTab, renderApp, waitForIdle } from './renderApp';
 
 export async function renderAreas(dependencies: FakeDependencies) {
   await renderApp(dependencies);
-  await pressControl('tab', 'Areas');
+  await pressTab('Areas');
 }
 
 export async function renderWorkOutline(dependencies: FakeDependencies) {

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { TestInstance } from 'test-renderer';
 import { App } from '../../src/App';
+import { TAB_ROLE } from '../../src/ui/primitives/tabRole';
 import type { FakeDependencies } from '../fakes/createFakeDependencies';
 
 /** Long enough for queries to refetch and for a sheet to open or close. */
@@ -37,6 +38,10 @@ export async function renderApp(dependencies: FakeDependencies) {
 export async function pressControl(role: string, name: string | RegExp) {
   await fireEvent.press(await screen.findByRole(role, { name }));
   await waitForIdle();
+}
+
+export function pressTab(name: string) {
+  return pressControl(TAB_ROLE, name);
 }
 
 export function pressButton(name: string | RegExp) {

@@ -1,6 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestContext, type TestContext } from '../../../tests/helpers/createTestContext';
-import { advanceTimers, pressButton, pressControl, renderApp } from '../../../tests/helpers/renderApp';
+import {
+  advanceTimers,
+  pressButton,
+  pressControl,
+  pressTab,
+  renderApp,
+} from '../../../tests/helpers/renderApp';
 import { setProgress } from '../../../tests/helpers/rewards';
 import { addCompletedTasks, addTestTask } from '../../../tests/helpers/tasks';
 
@@ -14,7 +20,7 @@ beforeEach(async () => {
 
 async function openAdventure() {
   await renderApp(context);
-  await pressControl('tab', 'Adventure');
+  await pressTab('Adventure');
   await fireEvent(screen.getByTestId('board-map'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 844 } },
   });
@@ -50,11 +56,11 @@ it('holds the hop over new nodes until the tab is focused', async () => {
   await addCompletedTasks(context, 2);
   await addTestTask(context, { title: 'Pay rent', dueDate: '2027-05-11' });
   await openAdventure();
-  await pressControl('tab', 'Today');
+  await pressTab('Today');
   await pressControl('checkbox', 'Pay rent');
   await advanceTimers(HOP_TIMEOUT_MS);
 
-  await pressControl('tab', 'Adventure');
+  await pressTab('Adventure');
   expect(queryCaption()).toBeNull();
   await advanceTimers(HOP_TIMEOUT_MS);
 

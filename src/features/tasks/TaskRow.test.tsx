@@ -1,5 +1,5 @@
 import { createTestContext } from '../../../tests/helpers/createTestContext';
-import { pressButton, pressControl, renderApp } from '../../../tests/helpers/renderApp';
+import { pressButton, pressControl, pressTab, renderApp } from '../../../tests/helpers/renderApp';
 import { addTestTask } from '../../../tests/helpers/tasks';
 import { TaskRow } from './TaskRow';
 
@@ -23,12 +23,12 @@ it('re-renders only the ticked row of Today', async () => {
 });
 
 it('re-renders only the ticked row of an outline', async () => {
-  await pressControl('tab', 'Areas');
+  await pressTab('Areas');
   await pressButton(/^Work/);
 
   expect(await listRenderedTitles(() => pressControl('checkbox', 'Second'))).toEqual(['Second']);
 });
 
 it('re-renders no row when the tab changes', async () => {
-  expect(await listRenderedTitles(() => pressControl('tab', 'Areas'))).toEqual([]);
+  expect(await listRenderedTitles(() => pressTab('Areas'))).toEqual([]);
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { CosmeticSlot } from '../../domain/cosmetics/Cosmetic';
 import { PressableBase } from '../../ui/primitives/PressableBase';
+import { TAB_ROLE } from '../../ui/primitives/tabRole';
 import { Typography } from '../../ui/primitives/Typography';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
 import { radii } from '../../ui/theme/radii';
@@ -31,7 +32,7 @@ export function SlotTabs({ selectedSlot, onSelect }: SlotTabsProps): ReactElemen
         {SLOT_ORDER.map((slot) => (
           <PressableBase
             key={slot}
-            role="tab"
+            role={TAB_ROLE}
             label={SLOT_LABELS[slot].tab}
             aria-selected={slot === selectedSlot}
             onPress={() => onSelect(slot)}

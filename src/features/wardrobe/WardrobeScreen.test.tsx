@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestContext, type TestContext } from '../../../tests/helpers/createTestContext';
-import { pressButton, pressControl, pressTwice, renderApp } from '../../../tests/helpers/renderApp';
+import { pressButton, pressControl, pressTab, pressTwice, renderApp } from '../../../tests/helpers/renderApp';
 import { setProgress, setSubscription } from '../../../tests/helpers/rewards';
 import { buyCosmetic } from '../../services/cosmetics/cosmeticWrites';
 import { getWardrobe } from '../../services/cosmetics/getWardrobe';
@@ -14,7 +14,7 @@ beforeEach(async () => {
 
 async function tryOnHat(tileName: string) {
   await renderApp(context);
-  await pressControl('tab', 'Adventure');
+  await pressTab('Adventure');
   await pressButton('Wardrobe');
   await pressControl('radio', tileName);
 }
