@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useRef } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../../ui/primitives/Icon';
 import { Typography } from '../../ui/primitives/Typography';
@@ -13,18 +13,22 @@ export const SwipeableTaskRow = memo(function SwipeableTaskRow(
   props: Omit<TaskRowProps, 'actions'>,
 ): ReactElement {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const carryAction = useCarryTask(props.task);
 
   function handleOpen(): void {
     carryAction?.onPress();
-    swipeableRef.current?.close();
+    // A closing animation would continue on the next task that the list shows in this row.
+    swipeableRef.current?.reset();
   }
 
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
       enabled={carryAction !== null}
+      // A rightward drag belongs to the navigator's back gesture.
+      dragOffsetFromLeft={width}
       overshootRight={false}
       onSwipeableWillOpen={handleOpen}
       childrenContainerStyle={styles.foreground}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { radii } from '../theme/radii';
 import { CheckIndicator } from './CheckIndicator';
 import { PressableBase } from './PressableBase';
 
@@ -26,6 +27,7 @@ export function Checkbox({
     <PressableBase
       label={label}
       role="checkbox"
+      feedback="highlight"
       aria-checked={isChecked}
       isDisabled={isDisabled}
       onPress={() => onChange(!isChecked)}
@@ -36,4 +38,6 @@ export function Checkbox({
   );
 }
 
-const styles = StyleSheet.create({ target: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  target: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+});
