@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Area } from '../domain/areas/Area';
 import type { IsoDate } from '../domain/dates/isoDate';
+import type { MomentumDay } from '../domain/momentum/momentum';
 import type { Milestone } from '../domain/rewards/Progress';
 import type { RowChange } from '../domain/RowChange';
 import type { Settings } from '../domain/settings/Settings';
@@ -22,6 +23,8 @@ export interface ChangeSet {
 export interface SessionState {
   isOnboarded: boolean;
   today: IsoDate;
+  /** The stored score of `today`. Each commit publishes it, so the ring waits for no read. */
+  todayMomentum: MomentumDay;
   settings: Settings;
   calendarPreferences: CalendarPreferences;
   entitlement: Entitlement | null;

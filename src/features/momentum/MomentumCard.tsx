@@ -9,12 +9,14 @@ import { createThemedStyles } from '../../ui/theme/createThemedStyles';
 import { layout } from '../../ui/theme/layout';
 import { radii } from '../../ui/theme/radii';
 import { spacing } from '../../ui/theme/spacing';
+import { useSession } from '../session';
 import { MOMENTUM_PARTS } from './momentumParts';
 import { MomentumRing } from './MomentumRing';
 import { MomentumSheet } from './MomentumSheet';
 
 /** Today's score with its three parts. Pressing it opens the explanation. */
-export function MomentumCard({ day }: { day: MomentumDay }): ReactElement {
+export function MomentumCard(): ReactElement {
+  const day = useSession((state) => state.todayMomentum);
   const styles = useStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const partLabels = MOMENTUM_PARTS.map(

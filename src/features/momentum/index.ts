@@ -1,3 +1,2 @@
 export { MomentumBreakdown } from './MomentumBreakdown';
 export { MomentumCard } from './MomentumCard';
-export { useMomentumDay } from './useMomentumDay';

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IsoDate } from '../../domain/dates/isoDate';
-import type { MomentumDay } from '../../domain/momentum/momentum';
 import { Landscape } from '../../ui/illustrations/landscape/Landscape';
 import type { TimeOfDay } from '../../ui/illustrations/landscape/timeOfDay';
 import { spacing } from '../../ui/theme/spacing';
@@ -21,18 +20,11 @@ const AVATAR_SIZE = 64;
 interface TodayHeaderProps {
   today: IsoDate;
   timeOfDay: TimeOfDay;
-  momentumDay: MomentumDay;
   status: PlanStatus;
   overdueCount: number;
 }
 
-export function TodayHeader({
-  today,
-  timeOfDay,
-  momentumDay,
-  status,
-  overdueCount,
-}: TodayHeaderProps): ReactElement {
+export function TodayHeader({ today, timeOfDay, status, overdueCount }: TodayHeaderProps): ReactElement {
   const { colours } = useTheme();
   const { top } = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
@@ -51,7 +43,7 @@ export function TodayHeader({
         {hasTasks && <UserAvatar size={AVATAR_SIZE} expression={status === 'done' ? 'happy' : 'idle'} />}
       </View>
       <View style={styles.cards}>
-        <MomentumCard day={momentumDay} />
+        <MomentumCard />
         {overdueCount > 0 && <OverdueBanner overdueCount={overdueCount} />}
         {status === 'done' && <AllDoneBanner />}
       </View>

@@ -16,7 +16,7 @@ import { TodayListItem } from './TodayListItem';
 import { useTodayPlan } from './useTodayPlan';
 
 export function TodayScreen(): ReactElement {
-  const { today, momentumDay, status, items, overdueCount } = useTodayPlan();
+  const { today, status, items, overdueCount } = useTodayPlan();
   const timeOfDay = useTimeOfDay();
   const paddingBottom = useTabBarClearance();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -37,13 +37,7 @@ export function TodayScreen(): ReactElement {
         getItemType={(item) => item.type}
         renderItem={({ item }) => <TodayListItem item={item} today={today} />}
         ListHeaderComponent={
-          <TodayHeader
-            today={today}
-            timeOfDay={timeOfDay}
-            momentumDay={momentumDay}
-            status={status}
-            overdueCount={overdueCount}
-          />
+          <TodayHeader today={today} timeOfDay={timeOfDay} status={status} overdueCount={overdueCount} />
         }
         ListEmptyComponent={
           status === 'empty' ? <TodayEmptyState /> : <QueryFallback isError={status === 'error'} />

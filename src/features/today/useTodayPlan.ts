@@ -1,11 +1,9 @@
 import type { IsoDate } from '../../domain/dates/isoDate';
-import type { MomentumDay } from '../../domain/momentum/momentum';
 import { isOverdue } from '../../domain/tasks/carry';
 import type { Task } from '../../domain/tasks/Task';
 import { listAreas } from '../../services/areas/areaQueries';
 import type { ServiceContext } from '../../services/ServiceContext';
 import { listTodayTasks } from '../../services/tasks/listTodayTasks';
-import { useMomentumDay } from '../momentum';
 import { useServiceQuery, useSession } from '../session';
 import { buildTodayItems, type TodayItem } from './buildTodayItems';
 
@@ -13,7 +11,6 @@ export type PlanStatus = 'loading' | 'error' | 'empty' | 'open' | 'done';
 
 interface TodayPlan {
   today: IsoDate;
-  momentumDay: MomentumDay;
   status: PlanStatus;
   items: TodayItem[];
   overdueCount: number;
@@ -21,18 +18,16 @@ interface TodayPlan {
 
 export function useTodayPlan(): TodayPlan {
   const today = useSession((state) => state.today);
-  // Reads run in the order of their hooks. This one is first, so that the ring does not wait for the list.
-  const momentumDay = useMomentumDay(today);
   const { data: items, isError } = useServiceQuery(['todayItems', today], (context) =>
     readItems(context, today),
   );
 
   if (isError || !items) {
-    return { today, momentumDay, status: isError ? 'error' : 'loading', items: [], overdueCount: 0 };
+    return { today, status: isError ? 'error' : 'loading', items: [], overdueCount: 0 };
   }
   const tasks = items.flatMap((item) => (item.type === 'task' ? item.task : []));
   const overdueCount = tasks.filter((task) => isOverdue(task, today)).length;
-  return { today, momentumDay, status: getLoadedStatus(tasks), items, overdueCount };
+  return { today, status: getLoadedStatus(tasks), items, overdueCount };
 }
 
 /** A query keeps the identity of each unchanged item in its result, which lets the list skip that row. */

@@ -8,6 +8,7 @@ import type { Dependencies } from '../../platform/Dependencies';
 import { selectAreas } from '../../repositories/areaRepository';
 import { NewerSchemaError, prepareDatabase } from '../../repositories/migrations/prepareDatabase';
 import { STORED_ENTITLEMENT, STORED_SETTINGS } from '../../repositories/storedValues';
+import { getMomentumDay } from '../momentum/getMomentumDay';
 import { readStoredValueOrDefault } from '../readStoredValueOrDefault';
 import type { ServiceContext, SessionState } from '../ServiceContext';
 import { refreshEntitlement } from '../subscription/entitlement';
@@ -44,9 +45,12 @@ async function startSession(dependencies: Dependencies, database: Database): Pro
     readStoredValueOrDefault(dependencies, STORED_ENTITLEMENT),
   ]);
   const now = dependencies.clock.getNow();
+  const today = getPlannerDate(now, settings);
+  const todayMomentum = await getMomentumDay({ database }, today);
   const session = createStore<SessionState>(() => ({
     isOnboarded: areas.length > 0,
-    today: getPlannerDate(now, settings),
+    today,
+    todayMomentum,
     settings,
     calendarPreferences: dependencies.device.getCalendarPreferences(),
     entitlement,

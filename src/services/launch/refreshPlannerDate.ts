@@ -1,3 +1,4 @@
+import { calculateMomentum } from '../../domain/momentum/momentum';
 import { getPlannerTime } from '../getPlannerTime';
 import { reconcileReminders } from '../reminders/reconcileReminders';
 import type { ServiceContext } from '../ServiceContext';
@@ -21,6 +22,11 @@ export async function refreshPlannerDate(context: ServiceContext): Promise<void>
 }
 
 function refreshWithoutWrite(context: ServiceContext): void {
-  context.session.setState({ today: getPlannerTime(context).today, undoChangeSet: null });
+  const { today } = getPlannerTime(context);
+  context.session.setState(({ todayMomentum }) => ({
+    today,
+    todayMomentum: todayMomentum.date === today ? todayMomentum : calculateMomentum(today, []),
+    undoChangeSet: null,
+  }));
   void reconcileReminders(context);
 }

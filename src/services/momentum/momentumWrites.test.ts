@@ -120,3 +120,24 @@ it('scores today again after the clock was set ahead and back', async () => {
 
   expect((await getMomentumDay(context, TODAY)).total).toBe(80);
 });
+
+it('shows the stored score when a launch cannot write', async () => {
+  const context = await createTestContext();
+  await addTestTask(context, { dueDate: TODAY });
+  context.sqlConnection.failWrites();
+
+  const { session } = await launchTestContext(context);
+
+  expect(session.getState().todayMomentum.total).toBe(20);
+});
+
+it('does not show the score of the ended day when the rollover cannot write', async () => {
+  const context = await createTestContext();
+  await addTestTask(context, { dueDate: TODAY });
+  context.sqlConnection.failWrites();
+  context.clock.setNow('2027-05-12T09:00');
+
+  await refreshPlannerDate(context);
+
+  expect(context.session.getState().todayMomentum.total).toBe(0);
+});

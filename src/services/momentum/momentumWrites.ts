@@ -1,5 +1,5 @@
-import { addDaysToIsoDate, type DateRange, type IsoDate, listDates } from '../../domain/dates/isoDate';
-import { calculateMomentum, type MomentumFields } from '../../domain/momentum/momentum';
+import { addDaysToIsoDate, type IsoDate, listDates } from '../../domain/dates/isoDate';
+import { calculateMomentum, type MomentumDay, type MomentumFields } from '../../domain/momentum/momentum';
 import type { SqlExecutor } from '../../platform/Database';
 import {
   saveMomentumDays,
@@ -13,16 +13,19 @@ export async function freezeEndedDays({ executor, today }: WriteScope): Promise<
   const lastDate = await selectPreviousMomentumDate(executor, today);
   const yesterday = addDaysToIsoDate(today, -1);
   if (lastDate === null || lastDate === yesterday) return;
-  await scoreDays(executor, { startDate: addDaysToIsoDate(lastDate, 1), endDate: yesterday });
-}
 
-export function updateTodayMomentum({ executor, today }: WriteScope): Promise<void> {
-  return scoreDays(executor, { startDate: today, endDate: today });
-}
-
-async function scoreDays(executor: SqlExecutor, range: DateRange): Promise<void> {
+  const range = { startDate: addDaysToIsoDate(lastDate, 1), endDate: yesterday };
   const tasksByDate = new Map<IsoDate, MomentumFields[]>(listDates(range).map((date) => [date, []]));
   for (const task of await selectScoredTasks(executor, range)) tasksByDate.get(task.scoreDate)?.push(task);
   const days = Array.from(tasksByDate, ([date, tasks]) => calculateMomentum(date, tasks));
   await saveMomentumDays(executor, days);
+}
+
+export async function updateTodayMomentum({ executor, today }: WriteScope): Promise<MomentumDay> {
+  const day = calculateMomentum(
+    today,
+    await selectScoredTasks(executor, { startDate: today, endDate: today }),
+  );
+  await saveMomentumDays(executor, [day]);
+  return day;
 }

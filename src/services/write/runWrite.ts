@@ -26,7 +26,7 @@ export async function runWrite<Output extends WritePlan>(
   operation: WriteOperation<Output>,
 ): Promise<Output> {
   const { database, session, createUuid } = context;
-  const { output, milestones, today } = await database.runTransaction(async (executor) => {
+  const { output, milestones, today, todayMomentum } = await database.runTransaction(async (executor) => {
     const time = getPlannerTime(context);
     const isPro = isEntitlementActive(session.getState().entitlement, time.now);
     const scope: WriteScope = { ...time, executor, isPro, createUuid };
@@ -37,12 +37,13 @@ export async function runWrite<Output extends WritePlan>(
     await saveAreaChanges(executor, areaChanges);
     await saveTaskChanges(executor, taskChanges);
     const milestones = await updateRewards(scope, taskChanges);
-    await updateTodayMomentum(scope);
-    return { output, milestones, today: time.today };
+    const todayMomentum = await updateTodayMomentum(scope);
+    return { output, milestones, today: time.today, todayMomentum };
   });
 
   session.setState((state) => ({
     today,
+    todayMomentum,
     milestones,
     undoChangeSet: getUndoChangeSet(output, today === state.today ? state.undoChangeSet : null),
     commitCount: state.commitCount + 1,
