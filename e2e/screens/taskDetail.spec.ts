@@ -3,11 +3,8 @@ import { changeSettings, openApp, type AppSettings } from '../support/app';
 import { openWorkOutline } from '../support/areas';
 import { defineScreenState } from '../support/defineScreenState';
 import { dismissSheet } from '../support/dismissSheet';
+import { tapButton } from '../support/tapButton';
 import { expect } from '../support/test';
-
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).tap();
-}
 
 async function openTask(page: Page, title: string, settings: AppSettings = {}) {
   await openApp(page, { sample: 1, notificationPermission: 'granted', ...settings });

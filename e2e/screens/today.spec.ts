@@ -33,7 +33,8 @@ defineScreenState('all done', async (page) => {
 
 defineScreenState('swiping', async (page) => {
   await openToday(page);
-  const touch = await startTouch(page.getByRole('button', { name: /^Send the quarterly budget/ }));
+  // On a row with longer text, the swipe clips words from the middle of what axe compares with the name.
+  const touch = await startTouch(page.getByRole('button', { name: /^Proofread pricing page/ }));
   await touch.moveBy({ x: -200 });
   await expect(page.getByText('Carry to tomorrow').first()).toBeVisible();
 });

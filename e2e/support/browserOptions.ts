@@ -4,7 +4,7 @@ import which from 'which';
 /** The headless shell comes first, because it loads no browser interface for each page. */
 const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
-export const PHONE_VIEWPORT = { width: 390, height: 844 };
+const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 
 export const BROWSER_CONTEXT_OPTIONS = {
