@@ -1,6 +1,7 @@
 import { openSqlConnection } from './openSqlConnection';
 
 const mockStatement = {
+  finalizeAsync: jest.fn(),
   executeAsync: jest.fn(async ([value]) => ({ getAllAsync: async () => [{ value }] })),
 };
 
@@ -44,6 +45,15 @@ it('prepares a repeated statement once', async () => {
   await connection.selectRows('SELECT ? AS value', [2]);
 
   expect(mockDatabase.prepareAsync.mock.calls).toEqual([['SELECT ? AS value']]);
+});
+
+it('does not share a statement between concurrent queries', async () => {
+  const connection = await openSqlConnection();
+  await connection.selectRows('SELECT ? AS value', [1]);
+
+  await Promise.all([2, 3].map((value) => connection.selectRows('SELECT ? AS value', [value])));
+
+  expect(mockDatabase.prepareAsync).toHaveBeenCalledTimes(2);
 });
 
 it('runs a bulk insert without keeping its statement', async () => {

@@ -9,15 +9,25 @@ const MAX_CACHED_PARAMETER_COUNT = 32;
 export async function openSqlConnection(): Promise<SqlConnection> {
   const database = await openDatabaseAsync(DATABASE_FILE_NAME);
   // Reuse saves two native calls a statement. `closeAsync` finalizes the statements.
-  const statementsBySql = new Map<string, SQLiteStatement>();
+  const idleStatementsBySql = new Map<string, SQLiteStatement[]>();
 
   async function executeSql<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
     if (parameters.length > MAX_CACHED_PARAMETER_COUNT)
       return database.getAllAsync<Row>(sql, [...parameters]);
-    const statement = statementsBySql.get(sql) ?? (await database.prepareAsync(sql));
-    statementsBySql.set(sql, statement);
-    const result = await statement.executeAsync<Row>([...parameters]);
-    return result.getAllAsync();
+    const idleStatements = idleStatementsBySql.get(sql) ?? [];
+    idleStatementsBySql.set(sql, idleStatements);
+    // A statement has one cursor, so concurrent queries with the same SQL each take their own.
+    const statement = idleStatements.pop() ?? (await database.prepareAsync(sql));
+    try {
+      const result = await statement.executeAsync<Row>([...parameters]);
+      const rows = await result.getAllAsync();
+      idleStatements.push(statement);
+      return rows;
+    } catch (error) {
+      // Finalizing a failed statement rejects with the same error.
+      await Promise.allSettled([statement.finalizeAsync()]);
+      throw error;
+    }
   }
 
   return {
