@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useIsSmallScreen } from '../theme/useIsSmallScreen';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
@@ -13,9 +14,10 @@ export function ErrorState({
   message = 'Try again. If it keeps happening, close and reopen Inktrail.',
   onRetry,
 }: ErrorStateProps): ReactElement {
+  const isSmallScreen = useIsSmallScreen();
   return (
     <EmptyState
-      icon="alert-circle"
+      icon={isSmallScreen ? undefined : 'alert-circle'}
       title={title}
       message={message}
       actions={<Button label="Try again" icon="refresh-cw" variant="secondary" onPress={onRetry} />}
