@@ -29,6 +29,7 @@ function findChromium(): string {
 export function getLaunchOptions(): LaunchOptions {
   return {
     executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-    args: ['--disable-gpu', '--disable-quic'],
+    // Font hinting rounds each glyph's width, which a phone does not do.
+    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
   };
 }
