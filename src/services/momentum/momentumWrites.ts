@@ -1,6 +1,5 @@
 import { addDaysToIsoDate, type IsoDate, listDates } from '../../domain/dates/isoDate';
 import { calculateMomentum, type MomentumDay, type MomentumFields } from '../../domain/momentum/momentum';
-import type { SqlExecutor } from '../../platform/Database';
 import {
   saveMomentumDays,
   selectPreviousMomentumDate,
