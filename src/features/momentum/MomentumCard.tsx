@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import type { MomentumDay } from '../../domain/momentum/momentum';
 import { Icon } from '../../ui/primitives/Icon';
 import { PressableBase } from '../../ui/primitives/PressableBase';
 import { ProgressBar } from '../../ui/primitives/ProgressBar';
