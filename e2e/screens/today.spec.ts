@@ -34,7 +34,9 @@ defineScreenState('all done', async (page) => {
 defineScreenState('swiping', async (page) => {
   await openToday(page);
   // On a row with longer text, the swipe clips words from the middle of what axe compares with the name.
-  const touch = await startTouch(page.getByRole('button', { name: /^Proofread pricing page/ }));
+  const row = page.getByRole('button', { name: /^Proofread pricing page/ });
+  await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  const touch = await startTouch(row);
   await touch.moveBy({ x: -200 });
   await expect(page.getByText('Carry to tomorrow').first()).toBeVisible();
 });
