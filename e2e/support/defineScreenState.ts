@@ -1,6 +1,6 @@
 import path from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { listSeriousViolations } from './listSeriousViolations';
 import { expect, test } from './test';
 import { waitForStableDom } from './waitForStableDom';
 
@@ -10,13 +10,6 @@ const COLOUR_SCHEMES = ['light', 'dark'] as const;
 async function setColourScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
   await page.emulateMedia({ colorScheme });
   await waitForStableDom(page);
-}
-
-async function listSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
 async function checkAccessibility(page: Page): Promise<void> {
