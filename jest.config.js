@@ -26,6 +26,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker that has rendered the whole app many times can need more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
   projects: [
     {
       displayName: 'node',
