@@ -1,4 +1,3 @@
-import { loadSampleData } from '../../../dev/sample-data/loadSampleData';
 import { exportText, ignoreProgress, readBackupText } from '../../../tests/helpers/backups';
 import { createTestContext } from '../../../tests/helpers/createTestContext';
 import { setSubscription } from '../../../tests/helpers/rewards';
@@ -11,7 +10,7 @@ const LARGE_TASK_COUNT = 1100;
 
 async function createLargeContext() {
   const context = await createTestContext();
-  await loadSampleData(context, { taskCount: LARGE_TASK_COUNT });
+  await addCompletedTasks(context, LARGE_TASK_COUNT);
   return context;
 }
 
