@@ -14,7 +14,7 @@ interface LineInputProps {
   line: ReviewLine;
   label: string;
   isActive: boolean;
-  cursorIndex: number;
+  getCursorIndex: () => number;
   onCursorChange: (cursorIndex: number) => void;
 }
 
@@ -23,7 +23,7 @@ export function LineInput({
   line,
   label,
   isActive,
-  cursorIndex,
+  getCursorIndex,
   onCursorChange,
 }: LineInputProps): ReactElement {
   const { activateLine, setLineText, splitLine } = useReviewActions();
@@ -47,7 +47,7 @@ export function LineInput({
       onFocus={() => activateLine(line.id)}
       onChangeText={(text) => setLineText(line.id, text)}
       onSelectionChange={({ nativeEvent }) => onCursorChange(nativeEvent.selection.start)}
-      onSubmitEditing={() => splitLine(line.id, cursorIndex)}
+      onSubmitEditing={() => splitLine(line.id, getCursorIndex())}
       style={[styles.input, line.isDone && styles.doneInput]}
     />
   );

@@ -4,6 +4,7 @@ import { indentLine, moveLineDown, moveLineUp, outdentLine } from '../../domain/
 import type { ReviewLine } from '../../domain/review/Review';
 import { useToast } from '../../ui/overlays/useToast';
 import { spacing } from '../../ui/theme/spacing';
+import { OutlineEditButton } from './OutlineEditButton';
 import { selectLineById, useReviewActions, useReviewState } from './reviewStore';
 import { ToolbarButton } from './ToolbarButton';
 
@@ -16,18 +17,20 @@ const OUTLINE_BUTTONS = [
 
 interface LineToolbarProps {
   line: ReviewLine;
-  cursorIndex: number;
+  getCursorIndex: () => number;
 }
 
-export function LineToolbar({ line, cursorIndex }: LineToolbarProps): ReactElement | null {
+export function LineToolbar({ line, getCursorIndex }: LineToolbarProps): ReactElement | null {
+  const lineId = line.id;
   const lines = useReviewState((state) => state.lines);
-  const { editOutline, mergeLine, splitLine } = useReviewActions();
+  const { mergeLine, splitLine } = useReviewActions();
   const { showToast } = useToast();
-  const selection = selectLineById(lines, line.id);
+  const selection = selectLineById(lines, lineId);
   if (selection === null) return null;
 
   function splitAtCursor(): void {
-    if (cursorIndex > 0 && cursorIndex < line.title.trimEnd().length) splitLine(line.id, cursorIndex);
+    const cursorIndex = getCursorIndex();
+    if (cursorIndex > 0 && cursorIndex < line.title.trimEnd().length) splitLine(lineId, cursorIndex);
     else showToast({ message: 'Tap the text where it should split, then tap Split.' });
   }
 
@@ -38,16 +41,11 @@ export function LineToolbar({ line, cursorIndex }: LineToolbarProps): ReactEleme
         aria-label="Merge with the line above"
         icon="minimize-2"
         isDisabled={selection.before.length === 0}
-        onPress={() => mergeLine(line.id)}
+        onPress={() => mergeLine(lineId)}
       />
       <ToolbarButton label="Split" aria-label="Split at the cursor" icon="scissors" onPress={splitAtCursor} />
-      {OUTLINE_BUTTONS.map(({ edit, ...button }) => (
-        <ToolbarButton
-          key={button.label}
-          {...button}
-          isDisabled={edit(selection) === null}
-          onPress={() => editOutline(line.id, edit)}
-        />
+      {OUTLINE_BUTTONS.map((button) => (
+        <OutlineEditButton key={button.label} {...button} lineId={lineId} />
       ))}
     </View>
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import { setLineKept } from '../../domain/review/lineEdits';
 import { isLineKept } from '../../domain/review/lineOutcome';
@@ -28,11 +28,11 @@ export function ReviewRow({ lineId, lineNumber, onActiveLayout }: ReviewRowProps
   const line = useReviewState((state) => state.lines.find(({ id }) => id === lineId));
   const isActive = useReviewState((state) => state.activeLineId === lineId);
   const { editLine } = useReviewActions();
-  const [reportedCursorIndex, setReportedCursorIndex] = useState<number | null>(null);
+  const cursorIndexRef = useRef<number>(null);
   if (!line) return null;
 
   // An input reports no selection until the cursor leaves its initial position, the end of the text.
-  const cursorIndex = reportedCursorIndex ?? line.title.length;
+  const getCursorIndex = (): number => cursorIndexRef.current ?? line.title.length;
   const name = line.title.trim() || `line ${lineNumber}`;
   const indent = line.depth * INDENT_WIDTH;
   return (
@@ -48,8 +48,10 @@ export function ReviewRow({ lineId, lineNumber, onActiveLayout }: ReviewRowProps
             line={line}
             label={`Line ${lineNumber}`}
             isActive={isActive}
-            cursorIndex={cursorIndex}
-            onCursorChange={setReportedCursorIndex}
+            getCursorIndex={getCursorIndex}
+            onCursorChange={(cursorIndex) => {
+              cursorIndexRef.current = cursorIndex;
+            }}
           />
           <LineDetails line={line} />
         </View>
@@ -59,7 +61,7 @@ export function ReviewRow({ lineId, lineNumber, onActiveLayout }: ReviewRowProps
           onChange={(isKept) => editLine(lineId, (current) => setLineKept(current, isKept))}
         />
       </View>
-      {isActive && <LineToolbar line={line} cursorIndex={cursorIndex} />}
+      {isActive && <LineToolbar line={line} getCursorIndex={getCursorIndex} />}
       <Divider inset={isActive ? 0 : layout.dividerInset} />
     </View>
   );

@@ -5,7 +5,7 @@ import { PressableBase } from '../../ui/primitives/PressableBase';
 import { Typography } from '../../ui/primitives/Typography';
 import { useIsTextLarge } from '../../ui/theme/useIsTextLarge';
 
-interface ToolbarButtonProps {
+export interface ToolbarButtonProps {
   label: string;
   icon: IconName;
   onPress: () => void;
