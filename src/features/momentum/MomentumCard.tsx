@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../ui/primitives/Icon';
 import { PressableBase } from '../../ui/primitives/PressableBase';
-import { ProgressBar } from '../../ui/primitives/ProgressBar';
 import { Typography } from '../../ui/primitives/Typography';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
 import { layout } from '../../ui/theme/layout';
 import { radii } from '../../ui/theme/radii';
 import { spacing } from '../../ui/theme/spacing';
 import { useSession } from '../session';
+import { MomentumPartMeter } from './MomentumPartMeter';
 import { MOMENTUM_PARTS } from './momentumParts';
 import { MomentumRing } from './MomentumRing';
 import { MomentumSheet } from './MomentumSheet';
@@ -38,18 +38,7 @@ export function MomentumCard(): ReactElement {
           </View>
           <View style={styles.parts}>
             {MOMENTUM_PARTS.map(({ field, label, maxPoints }) => (
-              <View key={field} style={{ flexGrow: maxPoints }}>
-                <ProgressBar progress={day[field] / maxPoints} style={styles.bar} />
-                <Typography variant="footnote" tone="secondary">
-                  {label}
-                </Typography>
-                <Typography variant="caption" tone="secondary">
-                  <Typography variant="caption" weight="semibold">
-                    {day[field]}
-                  </Typography>
-                  /{maxPoints}
-                </Typography>
-              </View>
+              <MomentumPartMeter key={field} label={label} points={day[field]} maxPoints={maxPoints} />
             ))}
           </View>
         </View>
@@ -74,5 +63,4 @@ const useStyles = createThemedStyles(({ colours }) => ({
   details: { flex: 1, gap: spacing.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   parts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  bar: { marginBottom: spacing.xs },
 }));

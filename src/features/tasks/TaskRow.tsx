@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, startTransition, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Area } from '../../domain/areas/Area';
 import { XP_PER_WEIGHT } from '../../domain/rewards/Progress';
 import type { Task } from '../../domain/tasks/Task';
 import type { RootNavigation } from '../../navigation/routes';
-import { Checkbox } from '../../ui/primitives/Checkbox';
 import { PressableBase } from '../../ui/primitives/PressableBase';
 import { Typography } from '../../ui/primitives/Typography';
 import { layout } from '../../ui/theme/layout';
@@ -14,9 +13,9 @@ import { spacing } from '../../ui/theme/spacing';
 import { useTheme } from '../../ui/theme/useTheme';
 import { useSession } from '../session';
 import { getMetadataItems, type MetadataOptions } from './getMetadataItems';
+import { TaskCheckbox } from './TaskCheckbox';
 import { TaskMetadata } from './TaskMetadata';
 import { useReminderWarning } from './useReminderWarning';
-import { useTaskCompletion } from './useTaskCompletion';
 import { XpLabel } from './XpLabel';
 
 export interface TaskRowAction {
@@ -51,9 +50,8 @@ export function TaskRow({
   const hasReminderWarning = useReminderWarning() !== null;
   // An id instead of a flag, because a virtualized list reuses this component for other tasks.
   const [rewardedTaskId, setRewardedTaskId] = useState<string | null>(null);
-  const { isDone, toggleDone } = useTaskCompletion(task, () => setRewardedTaskId(task.id));
 
-  const isClosed = isDone || task.status === 'cancelled';
+  const isClosed = task.status !== 'open';
   const items = getMetadataItems(task, { ...options, area, today, uses24HourClock, hasReminderWarning });
 
   function openTask(): void {
@@ -66,11 +64,10 @@ export function TaskRow({
       {!isClosed && task.priority !== 'none' && (
         <View style={[styles.priorityEdge, { backgroundColor: priorityColours[task.priority] }]} />
       )}
-      <Checkbox
-        label={task.title}
-        isChecked={isDone}
-        onChange={toggleDone}
+      <TaskCheckbox
+        task={task}
         colour={areaColours[area.colour].foreground}
+        onCompleted={() => startTransition(() => setRewardedTaskId(task.id))}
       />
       <PressableBase
         label={[task.title, ...items.map(({ text }) => text)].join(', ')}
@@ -93,7 +90,7 @@ export function TaskRow({
         </Typography>
         {items.length > 0 && <TaskMetadata items={items} />}
       </PressableBase>
-      {isDone && rewardedTaskId === task.id && (
+      {task.status === 'done' && rewardedTaskId === task.id && (
         <XpLabel xp={XP_PER_WEIGHT * task.weight} onTimeout={() => setRewardedTaskId(null)} />
       )}
       {trailing}

@@ -24,6 +24,17 @@ export function selectSubtrees(executor: SqlExecutor, rootIds: readonly string[]
   );
 }
 
+export function selectDescendantStatuses(
+  executor: SqlExecutor,
+  taskId: string,
+): Promise<Pick<Task, 'status'>[]> {
+  return executor.selectRows(
+    `WITH RECURSIVE ${buildSubtreeIdsCte('SELECT id FROM tasks INDEXED BY tasksByParent WHERE parentId = ?')}
+     SELECT status FROM subtreeIds CROSS JOIN tasks USING (id)`,
+    [taskId],
+  );
+}
+
 /** Returns the ancestors of `taskId` from its root downwards, followed by the task itself. */
 export function selectTaskPath(executor: SqlExecutor, taskId: string): Promise<Task[]> {
   return selectTasks(

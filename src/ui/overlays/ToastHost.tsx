@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +12,8 @@ import { Toast } from './Toast';
  * cover a sheet.
  */
 export function ToastHost(): ReactElement | null {
-  const toast = useOverlayState((state) => state.toast);
+  // Deferred, so that the result of an action paints before its toast mounts.
+  const toast = useDeferredValue(useOverlayState((state) => state.toast));
   const footer = useOverlayState((state) => state.footer);
   const isSheetOpen = useOverlayState((state) => state.sheets.length > 0);
   const insets = useSafeAreaInsets();
