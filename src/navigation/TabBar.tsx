@@ -18,12 +18,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { openQuickAdd, getQuickAddDefaults } = useQuickAdd();
   const openScan = useOpenScan();
 
-  function selectTab(route: { key: string; name: string }): void {
-    // Listeners of this event pop the tab's stack and scroll its list to the top.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name);
-  }
-
   return (
     <>
       {state.routeNames[state.index] !== 'Adventure' && <TabBarBackdrop />}
@@ -32,9 +26,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           {state.routes.map((route, index) => (
             <TabBarItem
               key={route.key}
+              routeKey={route.key}
               routeName={route.name as keyof TabParams}
               isSelected={index === state.index}
-              onPress={() => selectTab(route)}
+              navigation={navigation}
             />
           ))}
         </View>

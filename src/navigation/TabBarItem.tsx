@@ -1,3 +1,4 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Icon, type IconName } from '../ui/primitives/Icon';
 import { PressableBase } from '../ui/primitives/PressableBase';
@@ -14,22 +15,30 @@ const TABS: Record<keyof TabParams, { label: string; icon: IconName }> = {
   Adventure: { label: 'Adventure', icon: 'map' },
 };
 
-interface TabBarItemProps {
+interface TabBarItemProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeKey: string;
   routeName: keyof TabParams;
   isSelected: boolean;
-  onPress: () => void;
 }
 
-export function TabBarItem({ routeName, isSelected, onPress }: TabBarItemProps): ReactElement {
+export function TabBarItem({ navigation, routeKey, routeName, isSelected }: TabBarItemProps): ReactElement {
   const styles = useStyles();
   const { label, icon } = TABS[routeName];
   const tone = isSelected ? 'accent' : 'secondary';
+
+  function selectTab(): void {
+    // Listeners of this event pop the tab's stack and scroll its list to the top.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <PressableBase
       role={TAB_ROLE}
       label={label}
+      feedback="ripple"
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={selectTab}
       style={[styles.item, isSelected && styles.selected]}
     >
       <Icon name={icon} tone={tone} />

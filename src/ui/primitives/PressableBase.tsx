@@ -5,6 +5,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { layout } from '../theme/layout';
 import { motion } from '../theme/motion';
 import { useSpringTransition } from '../theme/useSpringTransition';
+import { useTheme } from '../theme/useTheme';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -17,8 +18,11 @@ interface PressableBaseProps extends Omit<
 > {
   /** The name that a screen reader announces. */
   label: string;
-  /** `highlight` tints a full-width row and mounts no animated component. */
-  feedback?: 'scale' | 'highlight';
+  /**
+   * `highlight` tints a full-width row and mounts no animated component. `ripple` renders nothing before
+   * `onPress` and shows only on Android, so it suits a control whose own appearance changes on a press.
+   */
+  feedback?: 'scale' | 'highlight' | 'ripple';
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -32,22 +36,32 @@ export function PressableBase({
   ...pressableProps
 }: PressableBaseProps): ReactElement {
   const styles = useStyles();
+  const { colours } = useTheme();
   const transition = useSpringTransition();
   const [isPressed, setIsPressed] = useState(false);
   const sharedProps = {
     role: 'button',
     'aria-label': label,
     disabled: isDisabled,
-    onPressIn: () => setIsPressed(true),
-    onPressOut: () => setIsPressed(false),
     ...pressableProps,
   } satisfies PressableProps;
+  const pressHandlers = { onPressIn: () => setIsPressed(true), onPressOut: () => setIsPressed(false) };
   const baseStyle = [styles.target, style, isDisabled && styles.disabled];
 
+  if (feedback === 'ripple') {
+    const ripple = {
+      color: colours.pressedOverlay,
+      borderless: true,
+      foreground: true,
+      radius: layout.minTouchTarget / 2,
+    };
+    return <Pressable {...sharedProps} android_ripple={ripple} style={baseStyle} />;
+  }
   if (feedback === 'highlight') {
     return (
       <Pressable
         {...sharedProps}
+        {...pressHandlers}
         unstable_pressDelay={HIGHLIGHT_DELAY_MS}
         style={[baseStyle, isPressed && styles.highlighted]}
       />
@@ -57,6 +71,7 @@ export function PressableBase({
   return (
     <AnimatedPressable
       {...sharedProps}
+      {...pressHandlers}
       style={[styles.unscaled, baseStyle, transition, isPressed && pressedStyle]}
     />
   );

@@ -26,6 +26,7 @@ export function Toggle({ label, isOn, onChange, isDisabled }: ToggleProps): Reac
     <PressableBase
       label={label}
       role="switch"
+      feedback="ripple"
       aria-checked={isOn}
       isDisabled={isDisabled}
       onPress={() => onChange(!isOn)}
