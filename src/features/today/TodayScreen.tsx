@@ -15,15 +15,20 @@ import { TodayHeader } from './TodayHeader';
 import { TodayListItem } from './TodayListItem';
 import { useTodayPlan } from './useTodayPlan';
 
+/** An item, because the list would mount rows for the height of a `ListHeaderComponent` too. */
+const HEADER_ITEM = { type: 'header', key: 'header' } as const;
+
 export function TodayScreen(): ReactElement {
   const { today, status, items, overdueCount } = useTodayPlan();
   const timeOfDay = useTimeOfDay();
   const paddingBottom = useTabBarClearance();
   const [isScrolled, setIsScrolled] = useState(false);
-  const listRef = useRef<FlashListRef<TodayItem>>(null);
+  const listRef = useRef<FlashListRef<TodayItem | typeof HEADER_ITEM>>(null);
   useScrollToTop(listRef);
   useQuickAddDefaults({ dueDate: today });
 
+  const emptyContent =
+    status === 'empty' ? <TodayEmptyState /> : <QueryFallback isError={status === 'error'} />;
   return (
     <Screen
       edges={[]}
@@ -31,17 +36,18 @@ export function TodayScreen(): ReactElement {
     >
       <FlashList
         ref={listRef}
-        data={items}
+        data={[HEADER_ITEM, ...items]}
         keyExtractor={(item) => item.key}
         drawDistance={layout.listDrawDistance}
         getItemType={(item) => item.type}
-        renderItem={({ item }) => <TodayListItem item={item} today={today} />}
-        ListHeaderComponent={
-          <TodayHeader today={today} timeOfDay={timeOfDay} status={status} overdueCount={overdueCount} />
+        renderItem={({ item }) =>
+          item.type === 'header' ? (
+            <TodayHeader today={today} timeOfDay={timeOfDay} status={status} overdueCount={overdueCount} />
+          ) : (
+            <TodayListItem item={item} today={today} />
+          )
         }
-        ListEmptyComponent={
-          status === 'empty' ? <TodayEmptyState /> : <QueryFallback isError={status === 'error'} />
-        }
+        ListFooterComponent={items.length === 0 ? emptyContent : null}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.sm)}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
