@@ -7,7 +7,9 @@ import type { FakeDependencies } from '../fakes/createFakeDependencies';
 
 /** Long enough for queries to refetch and for a sheet to open or close. */
 const SETTLE_DURATION_MS = 100;
-const SETTLE_STEP_COUNT = 5;
+/** Long enough for the hidden tabs and Quick Add to mount, one after another. */
+const PRELOAD_DURATION_MS = 2000;
+const STEP_DURATION_MS = 20;
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -18,11 +20,20 @@ export async function advanceTimers(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Lets pending writes, refetches and the renders that follow them finish. */
-export async function waitForIdle() {
-  for (let stepIndex = 0; stepIndex < SETTLE_STEP_COUNT; stepIndex += 1) {
-    await advanceTimers(SETTLE_DURATION_MS / SETTLE_STEP_COUNT);
+/** Renders between the steps, so that timers which a render starts also advance. */
+async function advanceTimersInSteps(durationMs: number) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_DURATION_MS) {
+    await advanceTimers(STEP_DURATION_MS);
   }
+}
+
+/** Lets pending writes, refetches and the renders that follow them finish. */
+export function waitForIdle() {
+  return advanceTimersInSteps(SETTLE_DURATION_MS);
+}
+
+export function waitForPreloading() {
+  return advanceTimersInSteps(PRELOAD_DURATION_MS);
 }
 
 /** Launches the whole app over the stored data of `dependencies`, which may be a `TestContext`. */

@@ -25,9 +25,11 @@ const TOAST_CLEARANCE = spacing.lg;
 interface AdventureContentProps {
   progress: AdventureProgress;
   cosmetics: EquippedCosmetics;
+  /** While true, the avatar waits where the user last saw it. */
+  isPreloading: boolean;
 }
 
-export function AdventureContent({ progress, cosmetics }: AdventureContentProps): ReactElement {
+export function AdventureContent({ progress, cosmetics, isPreloading }: AdventureContentProps): ReactElement {
   const context = useServiceContext();
   const isPro = useIsPro();
   const board = getBoard(progress.activeBoardId);
@@ -36,16 +38,21 @@ export function AdventureContent({ progress, cosmetics }: AdventureContentProps)
   const tabBarClearance = useTabBarClearance();
   const [headerSize, handleHeaderLayout] = useElementSize();
   const [frozenCardSize, handleFrozenCardLayout] = useElementSize();
+  const previousNodeIndex = isFrozen
+    ? progress.nodeIndex
+    : Math.min(progress.visitedNodeIndex, progress.nodeIndex);
 
-  useEffect(() => void recordBoardVisit(context, progress), [context, progress]);
+  useEffect(() => {
+    if (!isPreloading) void recordBoardVisit(context, progress);
+  }, [context, progress, isPreloading]);
 
   return (
     <Screen edges={[]} statusBarStyle={boardStyle.statusBarStyle}>
       <BoardMap
         board={board}
         themeId={cosmetics.theme}
-        nodeIndex={progress.nodeIndex}
-        previousNodeIndex={isFrozen ? undefined : progress.visitedNodeIndex}
+        nodeIndex={isPreloading ? previousNodeIndex : progress.nodeIndex}
+        previousNodeIndex={previousNodeIndex}
         onHopEnd={() => context.haptics.playEffect('selection')}
         avatar={
           <Avatar cosmetics={cosmetics} expression={isFrozen ? 'asleep' : 'idle'} size={BOARD_AVATAR_SIZE} />

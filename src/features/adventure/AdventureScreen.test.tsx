@@ -6,6 +6,7 @@ import {
   pressControl,
   pressTab,
   renderApp,
+  waitForPreloading,
 } from '../../../tests/helpers/renderApp';
 import { setProgress } from '../../../tests/helpers/rewards';
 import { addCompletedTasks, addTestTask } from '../../../tests/helpers/tasks';
@@ -18,12 +19,23 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
+async function layOutBoard() {
+  await fireEvent(screen.getByTestId('board-map', { includeHiddenElements: true }), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 844 } },
+  });
+}
+
 async function openAdventure() {
   await renderApp(context);
   await pressTab('Adventure');
-  await fireEvent(screen.getByTestId('board-map'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 844 } },
-  });
+  await layOutBoard();
+}
+
+async function preloadAdventure() {
+  await renderApp(context);
+  await waitForPreloading();
+  await layOutBoard();
+  await advanceTimers(HOP_TIMEOUT_MS);
 }
 
 function getBoardButton() {
@@ -65,6 +77,27 @@ it('holds the hop over new nodes until the tab is focused', async () => {
   await advanceTimers(HOP_TIMEOUT_MS);
 
   expect(queryCaption()).toHaveTextContent('3 tasks to move on');
+});
+
+it('holds the hop of a preloaded board until the tab is focused', async () => {
+  await addCompletedTasks(context, 3);
+  await preloadAdventure();
+
+  await pressTab('Adventure');
+  expect(queryCaption()).toBeNull();
+  await advanceTimers(HOP_TIMEOUT_MS);
+
+  expect(queryCaption()).toHaveTextContent('3 tasks to move on');
+});
+
+it('keeps the hop of a board that was only preloaded for the next launch', async () => {
+  await addCompletedTasks(context, 3);
+  await preloadAdventure();
+  await screen.unmount();
+
+  await openAdventure();
+
+  expect(queryCaption()).toBeNull();
 });
 
 it('does not repeat a hop after a restart', async () => {

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { getAdventureProgress } from '../../services/rewards/boardVisits';
 import { LargeTitleHeader } from '../../ui/primitives/LargeTitleHeader';
 import { Screen } from '../../ui/primitives/Screen';
+import { useIsScreenFocused } from '../../ui/primitives/useIsScreenFocused';
+import { useLatch } from '../../ui/primitives/useLatch';
 import { useTabBarClearance } from '../../ui/theme/useTabBarClearance';
 import { useEquippedCosmetics } from '../avatar';
 import { QueryFallback, useServiceQuery } from '../session';
@@ -12,9 +14,10 @@ export function AdventureScreen(): ReactElement {
   // No other screen shares this key, so new progress, and the hop that it starts, wait until the tab is focused.
   const { data: progress, isError } = useServiceQuery(['adventure'], getAdventureProgress);
   const cosmetics = useEquippedCosmetics();
+  const wasFocused = useLatch(useIsScreenFocused());
 
   if (progress && cosmetics && !isError)
-    return <AdventureContent progress={progress} cosmetics={cosmetics} />;
+    return <AdventureContent progress={progress} cosmetics={cosmetics} isPreloading={!wasFocused} />;
   return (
     <Screen style={{ paddingBottom }}>
       <LargeTitleHeader title="Adventure" />

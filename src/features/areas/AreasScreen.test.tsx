@@ -9,8 +9,11 @@ import {
   enterText,
   pressButton,
   pressControl,
+  pressTab,
   pressTwice,
+  renderApp,
   runAccessibilityAction,
+  waitForPreloading,
 } from '../../../tests/helpers/renderApp';
 import { addCompletedTasks, addTestTask } from '../../../tests/helpers/tasks';
 import { listAreas } from '../../services/areas/areaQueries';
@@ -38,6 +41,29 @@ it('shows the open count, weighted progress and next task of an area', async () 
   await renderAreas(context);
 
   expect(screen.getByRole('button', { name: 'Work, 1 open, 25%, Pay rent' })).toHaveTextContent(/Pay rent/);
+});
+
+it('shows the cards without a read once it has preloaded', async () => {
+  const context = await createTestContext();
+  await renderApp(context);
+  await waitForPreloading();
+  context.sqlConnection.pauseStatements();
+
+  await pressTab('Areas');
+
+  expect(listCardNames()).toContain('Work');
+});
+
+it('shows a tick that followed its preloading', async () => {
+  const context = await createTestContext();
+  await addTestTask(context, { title: 'Pay rent', dueDate: '2027-05-11' });
+  await renderApp(context);
+  await waitForPreloading();
+  await pressControl('checkbox', 'Pay rent');
+
+  await pressTab('Areas');
+
+  expect(screen.getByRole('button', { name: /^Work, 0 open, 100%/ })).toBeOnTheScreen();
 });
 
 it('reorders the areas', async () => {

@@ -2,6 +2,7 @@ export { getErrorMessage } from './getErrorMessage';
 export { QueryFallback } from './QueryFallback';
 export { SessionProvider } from './SessionProvider';
 export { useDraftRegistration } from './useDraftRegistration';
+export { useIdleCallback } from './useIdleCallback';
 export { useLaunch } from './useLaunch';
 export { useLifecycleEvent } from './useLifecycleEvent';
 export { useServiceAction } from './useServiceAction';
