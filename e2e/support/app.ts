@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { ChoiceSettingName, DevSettings } from '../../dev/settings/DevSettings';
+import { waitForStableDom } from './waitForStableDom';
 
 const LAUNCH_TIMEOUT_MS = 90_000;
 
@@ -30,4 +31,11 @@ export async function changeSettings(
   settings: Omit<AppSettings, 'sample' | 'taskCount' | 'overdueCount'>,
 ): Promise<void> {
   await page.evaluate((query) => window.applyDevSettings(query), toQuery(settings));
+}
+
+/** Resolves once Quick Add and the hidden tabs have mounted, of which the board is the last. */
+export async function waitForPreloading(page: Page): Promise<void> {
+  await page.getByLabel('Task title').waitFor({ state: 'attached' });
+  await page.getByTestId('board-map').locator('svg').first().waitFor({ state: 'attached' });
+  await waitForStableDom(page);
 }

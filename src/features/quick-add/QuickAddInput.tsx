@@ -1,7 +1,8 @@
-import { Fragment, type ComponentRef, type ReactElement, type Ref } from 'react';
+import { Fragment, useEffect, type ComponentRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, Text, View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import type { QuickAddMatch } from '../../domain/quick-add/QuickAddResult';
+import { useIsSheetPreloading } from '../../ui/overlays/SheetContainer';
 import { BareTextInput } from '../../ui/primitives/BareTextInput';
 import { Typography } from '../../ui/primitives/Typography';
 import { layout } from '../../ui/theme/layout';
@@ -16,7 +17,7 @@ const MAX_INPUT_HEIGHT = MAX_VISIBLE_LINE_COUNT * textVariants.heading.lineHeigh
 export type TextInputHandle = ComponentRef<typeof TextInput>;
 
 interface QuickAddInputProps {
-  ref: Ref<TextInputHandle>;
+  ref: RefObject<TextInputHandle | null>;
   store: DraftStore;
   matches: readonly QuickAddMatch[];
   onSubmit: () => void;
@@ -29,7 +30,13 @@ interface QuickAddInputProps {
 export function QuickAddInput({ ref, store, matches, onSubmit }: QuickAddInputProps): ReactElement {
   const { colours } = useTheme();
   const text = useStore(store, (draft) => draft.text);
+  const isPreloading = useIsSheetPreloading();
   const isHighlighted = matches.length > 0;
+
+  useEffect(() => {
+    if (!isPreloading) ref.current?.focus();
+  }, [isPreloading, ref]);
+
   return (
     <View>
       {isHighlighted && (
@@ -56,7 +63,8 @@ export function QuickAddInput({ ref, store, matches, onSubmit }: QuickAddInputPr
         value={text}
         onChangeText={(nextText) => store.setState({ text: nextText })}
         onSubmitEditing={onSubmit}
-        autoFocus
+        autoFocus={!isPreloading}
+        readOnly={isPreloading}
         multiline
         scrollEnabled={!isHighlighted}
         submitBehavior="submit"

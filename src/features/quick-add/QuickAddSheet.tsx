@@ -2,7 +2,8 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createDraft, removeChip } from '../../domain/quick-add/draftChanges';
 import type { Task } from '../../domain/tasks/Task';
-import { Sheet } from '../../ui/overlays/Sheet';
+import { PreloadedSheet } from '../../ui/overlays/PreloadedSheet';
+import type { SheetControlProps } from '../../ui/overlays/SheetModal';
 import { Button } from '../../ui/primitives/Button';
 import { FieldError } from '../../ui/primitives/FieldError';
 import { spacing } from '../../ui/theme/spacing';
@@ -16,12 +17,9 @@ import { useCloseConfirmation } from './useCloseConfirmation';
 import { useQuickAddDraft, type DraftOptions } from './useQuickAddDraft';
 import { useQuickAddSubmission } from './useQuickAddSubmission';
 
-interface QuickAddSheetProps extends DraftOptions {
-  title: string;
-  onClose: () => void;
-}
+type QuickAddSheetProps = SheetControlProps & DraftOptions;
 
-export function QuickAddSheet({ title, onClose, ...draftOptions }: QuickAddSheetProps): ReactElement {
+export function QuickAddSheet({ isOpen, title, onClose, ...draftOptions }: QuickAddSheetProps): ReactElement {
   const draft = useQuickAddDraft(draftOptions);
   const submission = useQuickAddSubmission(draft);
   const [openPicker, setOpenPicker] = useState<PickerName | null>(null);
@@ -62,8 +60,8 @@ export function QuickAddSheet({ title, onClose, ...draftOptions }: QuickAddSheet
 
   return (
     <>
-      <Sheet
-        isOpen
+      <PreloadedSheet
+        isOpen={isOpen}
         title={title}
         hasHeader={false}
         footer={footer}
@@ -90,7 +88,7 @@ export function QuickAddSheet({ title, onClose, ...draftOptions }: QuickAddSheet
           <QuickAddChips draft={draft} onOpen={setOpenPicker} onRemove={removeValue} />
           {task.reminderOffsetMin !== null && <ReminderNotice />}
         </View>
-      </Sheet>
+      </PreloadedSheet>
       {openPicker !== null && <QuickAddPickers draft={draft} openPicker={openPicker} onClose={closePicker} />}
     </>
   );

@@ -7,12 +7,13 @@ interface QuickAddState {
   screenDefaults: QuickAddDefaults;
   /** The defaults with which the sheet was opened, or null while it is closed. */
   sheetDefaults: QuickAddDefaults | null;
+  closeCount: number;
 }
 
 export const QuickAddStoreContext = createContext<StoreApi<QuickAddState> | null>(null);
 
 export function createQuickAddStore(): StoreApi<QuickAddState> {
-  return createStore<QuickAddState>(() => ({ screenDefaults: {}, sheetDefaults: null }));
+  return createStore<QuickAddState>(() => ({ screenDefaults: {}, sheetDefaults: null, closeCount: 0 }));
 }
 
 /** Returns the store without subscribing to it. */

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Area } from '../../domain/areas/Area';
 import { isAreaActive } from '../../domain/areas/areaChanges';
@@ -12,6 +12,7 @@ import { useParentDetail } from './useParentDetail';
 export type DraftStore = StoreApi<QuickAddDraft>;
 
 export interface DraftOptions {
+  /** A change of any value starts a new draft. */
   defaults: QuickAddDefaults;
   /** Active and archived. */
   areas: readonly Area[];
@@ -32,7 +33,11 @@ export function useQuickAddDraft({ defaults, areas, fallbackArea }: DraftOptions
   const { clock } = useServiceContext();
   const settings = useSession((state) => state.settings);
   const defaultReminderOffsetMin = useDefaultReminderOffset();
-  const [store] = useState(() => createStore(() => createDraft(defaults)));
+  const { areaId, dueDate, parentId } = defaults;
+  const store = useMemo(
+    () => createStore(() => createDraft({ areaId, dueDate, parentId })),
+    [areaId, dueDate, parentId],
+  );
   const draft = useStore(store);
   const parent = useParentDetail(draft.parentId)?.task;
 

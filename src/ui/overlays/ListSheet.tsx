@@ -31,7 +31,7 @@ export function ListSheet<Item>({
     return null;
   }
   return (
-    <SheetModal title={title} onClose={onClose} snapPoints={SNAP_POINTS}>
+    <SheetModal isOpen title={title} onClose={onClose} snapPoints={SNAP_POINTS}>
       <SheetHeader title={title} />
       {header ? <View style={styles.header}>{header}</View> : null}
       <SheetList {...listProps} />

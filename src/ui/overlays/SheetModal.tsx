@@ -3,14 +3,23 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../primitives/useAnnouncement';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { motion } from '../theme/motion';
 import { radii } from '../theme/radii';
 import { spacing } from '../theme/spacing';
 import { SheetBackdrop } from './SheetBackdrop';
+import { SheetContainer } from './SheetContainer';
 import { SheetSurface } from './SheetSurface';
 import { useSheetRegistration } from './useSheetRegistration';
 
@@ -21,7 +30,7 @@ export interface SheetControlProps {
   title: string;
 }
 
-export interface SheetModalProps extends Omit<SheetControlProps, 'isOpen'> {
+export interface SheetModalProps extends SheetControlProps {
   /**
    * Pass only while closing would lose input. Swiping down is then disabled, and every other way to close calls
    * `onClose` only after this resolves with true.
@@ -34,6 +43,7 @@ export interface SheetModalProps extends Omit<SheetControlProps, 'isOpen'> {
 
 /** Presents on mount and dismisses on unmount. The library keeps the last content during the exit animation. */
 export function SheetModal({
+  isOpen,
   title,
   onClose,
   confirmClose,
@@ -56,7 +66,8 @@ export function SheetModal({
     }
   }
 
-  const sheetId = useSheetRegistration(() => void requestClose());
+  const sheetId = useSheetRegistration(isOpen, () => void requestClose());
+  useAnnouncement(isOpen ? title : null);
 
   // Each opening mounts a new modal, so dismiss() never precedes present(), which it would block.
   useEffect(() => {
@@ -65,7 +76,11 @@ export function SheetModal({
     return () => modal?.dismiss();
   }, []);
 
-  // The library uses this function as a component type: a new identity would remount the backdrop.
+  // The library uses these functions as component types: a new identity would remount their subtree.
+  const renderContainer = useCallback(
+    ({ children: sheet }: PropsWithChildren) => <SheetContainer sheetId={sheetId}>{sheet}</SheetContainer>,
+    [sheetId],
+  );
   const renderBackdrop = useCallback(
     ({ animatedIndex }: BottomSheetBackdropProps) => (
       <SheetBackdrop sheetId={sheetId} animatedIndex={animatedIndex} />
@@ -88,6 +103,7 @@ export function SheetModal({
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.lg}
       animationConfigs={motion.sheetSpring}
+      containerComponent={renderContainer}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

@@ -1,10 +1,10 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { layout } from '../theme/layout';
 import { spacing } from '../theme/spacing';
 import { SheetHeader } from './SheetHeader';
+import { SheetScrollView } from './SheetScrollView';
 import { useSheetBottomPadding } from './useSheetBottomPadding';
 
 export interface SheetScrollContentProps {
@@ -48,9 +48,9 @@ export function SheetScrollContent({
           <SheetHeader title={title} />
         </View>
       )}
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScrollView keyboardShouldPersistTaps="handled">
         <View style={contentPadding}>{children}</View>
-      </BottomSheetScrollView>
+      </SheetScrollView>
       {footer ? (
         <View
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

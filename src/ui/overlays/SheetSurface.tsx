@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../primitives/useAnnouncement';
 import { useActiveSheet } from './overlayStore';
 
 interface SheetSurfaceProps {
@@ -12,7 +11,6 @@ interface SheetSurfaceProps {
 /** Blocks touches and screen readers while the sheet is covered or closing, so a second tap does nothing. */
 export function SheetSurface({ sheetId, title, children }: SheetSurfaceProps): ReactElement {
   const activeSheet = useActiveSheet(sheetId);
-  useAnnouncement(title);
   return (
     <View
       role="dialog"

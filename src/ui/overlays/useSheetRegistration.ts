@@ -2,13 +2,14 @@ import { useEffect, useEffectEvent, useId } from 'react';
 import { Keyboard } from 'react-native';
 import { useOverlayStore } from './overlayStore';
 
-/** Keeps the calling sheet on the overlay stack while it is mounted, and returns its id. */
-export function useSheetRegistration(onRequestClose: () => void): string {
+/** Keeps the calling sheet on the overlay stack while `isOpen`, and returns its id. */
+export function useSheetRegistration(isOpen: boolean, onRequestClose: () => void): string {
   const id = useId();
   const store = useOverlayStore();
   const requestClose = useEffectEvent(onRequestClose);
 
   useEffect(() => {
+    if (!isOpen) return undefined;
     // A keyboard that belongs to the content below would cover the new sheet.
     Keyboard.dismiss();
     store.setState(({ sheets }) => ({ sheets: [...sheets, { id, requestClose: () => requestClose() }] }));
@@ -20,7 +21,7 @@ export function useSheetRegistration(onRequestClose: () => void): string {
         Keyboard.dismiss();
       }
     };
-  }, [id, store]);
+  }, [id, isOpen, store]);
 
   return id;
 }

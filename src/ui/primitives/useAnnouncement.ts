@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Speaks `message` through the screen reader on mount and whenever it changes. */
-export function useAnnouncement(message: string): void {
+export function useAnnouncement(message: string | null): void {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (message !== null) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }
