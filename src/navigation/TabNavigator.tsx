@@ -5,7 +5,7 @@ import { AdventureScreen } from '../features/adventure';
 import { AreasScreen } from '../features/areas';
 import { AreaOutlineScreen } from '../features/outline';
 import { useReminderResponses } from '../features/reminders';
-import { useIdleCallback } from '../features/session';
+import { useQueryIdleCallback } from '../features/session';
 import { TodayScreen } from '../features/today';
 import type { AreasStackParams, TabParams } from './routes';
 import { TabBar } from './TabBar';
@@ -32,7 +32,7 @@ export function TabNavigator(): ReactElement {
 /** Returns the options of a tab that mounts once the app is idle, instead of on its first press. */
 function usePreloadOptions(idleDurationMs: number): { lazy: boolean } {
   const [isLazy, setIsLazy] = useState(true);
-  useIdleCallback(() => setIsLazy(false), idleDurationMs);
+  useQueryIdleCallback(() => setIsLazy(false), idleDurationMs);
   return { lazy: isLazy };
 }
 

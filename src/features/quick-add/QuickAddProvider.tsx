@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { isAreaActive } from '../../domain/areas/areaChanges';
 import type { QuickAddDefaults } from '../../domain/quick-add/QuickAddDraft';
 import { Sheet } from '../../ui/overlays/Sheet';
-import { QueryFallback, useIdleCallback } from '../session';
+import { QueryFallback, useQueryIdleCallback } from '../session';
 import { useAreas } from '../tasks';
 import { QuickAddSheet } from './QuickAddSheet';
 import { createQuickAddStore, QuickAddStoreContext, useQuickAddStore } from './quickAddStore';
@@ -29,7 +29,7 @@ function QuickAddHost(): ReactElement | null {
   const sheetDefaults = useStore(store, (state) => state.sheetDefaults);
   const [preloadDefaults, setPreloadDefaults] = useState<QuickAddDefaults | null>(null);
   const { data: areas = [], isError } = useAreas();
-  useIdleCallback(() => setPreloadDefaults(store.getState().screenDefaults), PRELOAD_DELAY_MS);
+  useQueryIdleCallback(() => setPreloadDefaults(store.getState().screenDefaults), PRELOAD_DELAY_MS);
 
   const defaults = sheetDefaults ?? preloadDefaults;
   if (defaults === null) return null;

@@ -4,7 +4,7 @@ import { createTestContext } from '../../../tests/helpers/createTestContext';
 import { advanceTimers } from '../../../tests/helpers/renderApp';
 import { addTestTask, listStoredTasks } from '../../../tests/helpers/tasks';
 import { SessionProvider } from './SessionProvider';
-import { useIdleCallback } from './useIdleCallback';
+import { useQueryIdleCallback } from './useQueryIdleCallback';
 import { useServiceQuery } from './useServiceQuery';
 
 const IDLE_DURATION_MS = 300;
@@ -16,7 +16,7 @@ async function renderWithPendingRead() {
   const resumeStatements = context.sqlConnection.pauseStatements();
   const { unmount } = await renderHook(
     () => {
-      useIdleCallback(callback, IDLE_DURATION_MS);
+      useQueryIdleCallback(callback, IDLE_DURATION_MS);
       useServiceQuery(['tasks'], listStoredTasks);
     },
     {

@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent } from 'react';
  * Calls `callback` once, when no query has been active for `idleDurationMs`. Callbacks with different durations
  * do not overlap, because the reads that one starts restart the timers of the others.
  */
-export function useIdleCallback(callback: () => void, idleDurationMs: number): void {
+export function useQueryIdleCallback(callback: () => void, idleDurationMs: number): void {
   const queryClient = useQueryClient();
   const runCallback = useEffectEvent(callback);
 
