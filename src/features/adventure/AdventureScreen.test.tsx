@@ -90,6 +90,19 @@ it('holds the hop of a preloaded board until the tab is focused', async () => {
   expect(queryCaption()).toHaveTextContent('3 tasks to move on');
 });
 
+it('keeps the hop of a preloaded board after a tick that reaches no node', async () => {
+  await addCompletedTasks(context, 3);
+  await addTestTask(context, { title: 'Pay rent', dueDate: '2027-05-11' });
+  await preloadAdventure();
+  await pressControl('checkbox', 'Pay rent');
+
+  await pressTab('Adventure');
+  expect(queryCaption()).toBeNull();
+  await advanceTimers(HOP_TIMEOUT_MS);
+
+  expect(queryCaption()).toHaveTextContent('2 tasks to move on');
+});
+
 it('keeps the hop of a board that was only preloaded for the next launch', async () => {
   await addCompletedTasks(context, 3);
   await preloadAdventure();

@@ -12,12 +12,13 @@ import { AdventureContent } from './AdventureContent';
 export function AdventureScreen(): ReactElement {
   const paddingBottom = useTabBarClearance();
   // No other screen shares this key, so new progress, and the hop that it starts, wait until the tab is focused.
-  const { data: progress, isError } = useServiceQuery(['adventure'], getAdventureProgress);
+  const { data: progress, isError, isFetching } = useServiceQuery(['adventure'], getAdventureProgress);
   const cosmetics = useEquippedCosmetics();
-  const wasFocused = useLatch(useIsScreenFocused());
+  // Waits for the read that a focus starts, which would otherwise find the preloaded progress already visited.
+  const isPreloading = !useLatch(useIsScreenFocused() && !isFetching);
 
   if (progress && cosmetics && !isError)
-    return <AdventureContent progress={progress} cosmetics={cosmetics} isPreloading={!wasFocused} />;
+    return <AdventureContent progress={progress} cosmetics={cosmetics} isPreloading={isPreloading} />;
   return (
     <Screen style={{ paddingBottom }}>
       <LargeTitleHeader title="Adventure" />
