@@ -11,10 +11,13 @@ export function useUndoToast(): (message: string) => void {
 
   return function showUndoToast(message) {
     const { undoChangeSet } = session.getState();
-    const toastId = showToast({
-      message,
-      action: { label: 'Undo', onPress: () => runAction(undoLastWrite) },
-    });
+
+    function undoWrite(): void {
+      // After a later write, the toast can be pressed until its removal has rendered.
+      if (session.getState().undoChangeSet === undoChangeSet) runAction(undoLastWrite);
+    }
+
+    const toastId = showToast({ message, action: { label: 'Undo', onPress: undoWrite } });
     const unsubscribe = session.subscribe((state) => {
       if (state.undoChangeSet === undoChangeSet) return;
       hideToast(toastId);
