@@ -37,6 +37,11 @@ export function QuickAddInput({ ref, store, matches, onSubmit }: QuickAddInputPr
     if (!isPreloading) ref.current?.focus();
   }, [isPreloading, ref]);
 
+  // Not `readOnly`: Android runs `focus()` before the prop update that would enable the input again.
+  function rejectHiddenFocus(): void {
+    if (isPreloading) ref.current?.blur();
+  }
+
   return (
     <View>
       {isHighlighted && (
@@ -64,7 +69,7 @@ export function QuickAddInput({ ref, store, matches, onSubmit }: QuickAddInputPr
         onChangeText={(nextText) => store.setState({ text: nextText })}
         onSubmitEditing={onSubmit}
         autoFocus={!isPreloading}
-        readOnly={isPreloading}
+        onFocus={rejectHiddenFocus}
         multiline
         scrollEnabled={!isHighlighted}
         submitBehavior="submit"

@@ -30,5 +30,5 @@ export function useIsSheetPreloading(): boolean {
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  hidden: { opacity: 0 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
 });

@@ -27,6 +27,7 @@ function SizeDeferringScrollView({
     <Animated.ScrollView
       {...scrollViewProps}
       onContentSizeChange={isPreloading ? deferSize : onContentSizeChange}
+      // In a browser, the library's `onLayout` also reports a size.
       onLayout={isPreloading ? undefined : onLayout}
     />
   );
