@@ -36,7 +36,7 @@ export function TabBarItem({ navigation, routeKey, routeName, isSelected }: TabB
     <PressableBase
       role={TAB_ROLE}
       label={label}
-      feedback="ripple"
+      feedback="platform"
       aria-selected={isSelected}
       onPress={selectTab}
       style={[styles.item, isSelected && styles.selected]}

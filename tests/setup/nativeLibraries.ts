@@ -22,6 +22,10 @@ jest.mock('react-native-reanimated', () => ({
   scrollTo: jest.fn(),
   useReducedMotion: jest.fn(() => false),
 }));
+// The preset's mock of a native view lacks the commands that start an Android ripple.
+Object.assign(jest.requireMock('react-native/Libraries/Components/View/ViewNativeComponent'), {
+  Commands: { hotspotUpdate: jest.fn(), setPressed: jest.fn() },
+});
 
 setUpTests();
 

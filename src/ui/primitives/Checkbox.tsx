@@ -27,7 +27,7 @@ export function Checkbox({
     <PressableBase
       label={label}
       role="checkbox"
-      feedback="ripple"
+      feedback="platform"
       aria-checked={isChecked}
       isDisabled={isDisabled}
       onPress={() => onChange(!isChecked)}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { layout } from '../theme/layout';
@@ -19,10 +19,10 @@ interface PressableBaseProps extends Omit<
   /** The name that a screen reader announces. */
   label: string;
   /**
-   * `highlight` tints a full-width row and mounts no animated component. `ripple` renders nothing before
-   * `onPress` and shows only on Android, so it suits a control whose own appearance changes on a press.
+   * `highlight` tints a full-width row. `platform`, for a control whose own state changes, is Android's
+   * native ripple and dims on iOS. Neither mounts an animated component.
    */
-  feedback?: 'scale' | 'highlight' | 'ripple';
+  feedback?: 'scale' | 'highlight' | 'platform';
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -48,14 +48,20 @@ export function PressableBase({
   const pressHandlers = { onPressIn: () => setIsPressed(true), onPressOut: () => setIsPressed(false) };
   const baseStyle = [styles.target, style, isDisabled && styles.disabled];
 
-  if (feedback === 'ripple') {
+  if (feedback === 'platform') {
     const ripple = {
       color: colours.pressedOverlay,
       borderless: true,
       foreground: true,
       radius: layout.minTouchTarget / 2,
     };
-    return <Pressable {...sharedProps} android_ripple={ripple} style={baseStyle} />;
+    return (
+      <Pressable
+        {...sharedProps}
+        android_ripple={ripple}
+        style={Platform.OS === 'ios' ? ({ pressed }) => [baseStyle, pressed && styles.dimmed] : baseStyle}
+      />
+    );
   }
   if (feedback === 'highlight') {
     return (

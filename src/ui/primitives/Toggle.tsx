@@ -26,7 +26,7 @@ export function Toggle({ label, isOn, onChange, isDisabled }: ToggleProps): Reac
     <PressableBase
       label={label}
       role="switch"
-      feedback="ripple"
+      feedback="platform"
       aria-checked={isOn}
       isDisabled={isDisabled}
       onPress={() => onChange(!isOn)}
