@@ -4,7 +4,7 @@ import { expect, test } from '../support/test';
 
 test('an export brings the planner back after all data is deleted', async ({ page }) => {
   await openApp(page, { sample: 1 });
-  await expect(page.getByText('Send the quarterly budget')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Send the quarterly budget' })).toBeVisible();
   const momentumButton = page.getByRole('button', { name: /^\d+ Momentum/ });
   const momentumLabel = await momentumButton.getAttribute('aria-label');
 
@@ -25,6 +25,6 @@ test('an export brings the planner back after all data is deleted', async ({ pag
   await expect(page.getByText('Your data is restored.')).toBeVisible();
 
   await openApp(page);
-  await expect(page.getByText('Send the quarterly budget')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Send the quarterly budget' })).toBeVisible();
   await expect(momentumButton).toHaveAttribute('aria-label', momentumLabel ?? '');
 });

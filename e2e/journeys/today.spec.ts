@@ -8,7 +8,7 @@ test('swiping a row carries its task to tomorrow', async ({ page }) => {
   await swipeElement(page.getByRole('button', { name: /^Proofread pricing page/ }), { x: -180 });
 
   await expect(page.getByText('Carried to tomorrow')).toBeVisible();
-  await expect(page.getByText('Proofread pricing page')).toBeHidden();
+  await expect(page.getByRole('checkbox', { name: 'Proofread pricing page' })).toBeHidden();
 });
 
 test('swiping an overdue row carries its task to today once', async ({ page }) => {

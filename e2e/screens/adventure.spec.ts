@@ -7,7 +7,7 @@ import {
   openTab,
   toggleTasks,
 } from '../support/adventure';
-import { type AppSettings, changeSettings } from '../support/app';
+import { type AppSettings, changeSettings, openAppWithReadFault } from '../support/app';
 import { defineScreenState } from '../support/defineScreenState';
 import { expect } from '../support/test';
 
@@ -103,15 +103,13 @@ defineScreenState('negative balance', async (page) => {
 });
 
 defineScreenState('loading', async (page) => {
-  await openAppAfterCompletions(page, 0);
-  await changeSettings(page, { storage: 'reads-hang' });
+  await openAppWithReadFault(page, 'reads-hang');
   await openTab(page, 'Adventure');
   await expect(page.getByRole('heading', { name: 'Adventure' })).toBeVisible();
 });
 
 defineScreenState('error', async (page) => {
-  await openAppAfterCompletions(page, 0);
-  await changeSettings(page, { storage: 'reads-fail' });
+  await openAppWithReadFault(page, 'reads-fail');
   await openTab(page, 'Adventure');
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { changeSettings, openApp } from '../support/app';
+import { openApp, openAppWithReadFault } from '../support/app';
 import { enterAreaName, getAreaCard, LONGEST_AREA_NAME, openAreas } from '../support/areas';
 import { defineScreenState } from '../support/defineScreenState';
 import { longPressElement } from '../support/gestures';
@@ -32,9 +32,7 @@ async function submitNewArea(page: Page, name: string) {
 }
 
 async function openAreasWithStorage(page: Page, storage: 'reads-fail' | 'reads-hang') {
-  await openApp(page, { sample: 1 });
-  await expect(page.getByText('Send the quarterly budget')).toBeVisible();
-  await changeSettings(page, { storage });
+  await openAppWithReadFault(page, storage);
   await page.getByRole('tab', { name: 'Areas' }).tap();
 }
 

@@ -8,7 +8,7 @@ import { expect } from '../support/test';
 
 async function openToday(page: Page, settings: AppSettings = {}) {
   await openApp(page, { sample: 1, notificationPermission: 'granted', ...settings });
-  await expect(page.getByText('Send the quarterly budget')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Send the quarterly budget' })).toBeVisible();
 }
 
 defineScreenState('morning', (page) => openToday(page));

@@ -14,7 +14,7 @@ async function openUpcoming(page: Page, { storage = 'working', ...settings }: Ap
 defineScreenState('week', async (page) => {
   await openUpcoming(page);
   await page.getByRole('button', { name: /^Wednesday 12 May/ }).tap();
-  await expect(page.getByText('Book an eye test')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Book an eye test' })).toBeVisible();
 });
 
 defineScreenState('month', async (page) => {
@@ -27,7 +27,7 @@ defineScreenState('month', async (page) => {
 defineScreenState('no date section', async (page) => {
   await openUpcoming(page);
   await page.getByRole('button', { name: /^No date/ }).tap();
-  await expect(page.getByText('Renew passport')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Renew passport' })).toBeVisible();
 });
 
 defineScreenState('longest text', async (page) => {

@@ -39,3 +39,15 @@ export async function waitForPreloading(page: Page): Promise<void> {
   await page.getByTestId('board-map').locator('svg').first().waitFor({ state: 'attached' });
   await waitForStableDom(page);
 }
+
+/** Opens the sample plan and starts the `storage` fault as the tabs mount, before any of them can preload. */
+export async function openAppWithReadFault(page: Page, storage: 'reads-fail' | 'reads-hang'): Promise<void> {
+  await page.addInitScript((query) => {
+    new MutationObserver((_, observer) => {
+      if (!document.querySelector('[role="tablist"]')) return;
+      observer.disconnect();
+      window.applyDevSettings(query);
+    }).observe(document, { subtree: true, childList: true });
+  }, toQuery({ storage }));
+  await openApp(page, { sample: 1 });
+}
