@@ -1,10 +1,11 @@
-import { memo, type ReactElement, useRef } from 'react';
+import { memo, type ReactElement, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../../ui/primitives/Icon';
 import { Typography } from '../../ui/primitives/Typography';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
 import { spacing } from '../../ui/theme/spacing';
+import { MAX_HEADER_FONT_SCALE } from '../../ui/theme/textVariants';
 import { TaskRow, type TaskRowProps } from './TaskRow';
 import { useCarryTask } from './useCarryTask';
 
@@ -16,6 +17,8 @@ export const SwipeableTaskRow = memo(function SwipeableTaskRow(
   const { width } = useWindowDimensions();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const carryAction = useCarryTask(props.task);
+  // Most rows are never swiped, so their action stays empty.
+  const [wasDragged, setWasDragged] = useState(false);
 
   function handleOpen(): void {
     carryAction?.onPress();
@@ -30,14 +33,24 @@ export const SwipeableTaskRow = memo(function SwipeableTaskRow(
       // A rightward drag belongs to the navigator's back gesture.
       dragOffsetFromLeft={width}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setWasDragged(true)}
       onSwipeableWillOpen={handleOpen}
       childrenContainerStyle={styles.foreground}
       renderRightActions={() => (
         <View aria-hidden style={styles.action}>
-          <Icon name="corner-up-right" size="sm" tone="accent" />
-          <Typography variant="label" tone="accent">
-            {carryAction?.label}
-          </Typography>
+          {wasDragged && (
+            <>
+              <Icon name="corner-up-right" size="sm" tone="accent" />
+              <Typography
+                variant="label"
+                tone="accent"
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                style={styles.label}
+              >
+                {carryAction?.label}
+              </Typography>
+            </>
+          )}
         </View>
       )}
     >
@@ -49,10 +62,14 @@ export const SwipeableTaskRow = memo(function SwipeableTaskRow(
 const useStyles = createThemedStyles(({ colours }) => ({
   foreground: { backgroundColor: colours.surface },
   action: {
+    // The swipeable measures this width before the label mounts.
+    width: '50%',
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.md,
     backgroundColor: colours.accentContainer,
   },
+  label: { flexShrink: 1 },
 }));
