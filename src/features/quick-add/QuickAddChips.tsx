@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatClockTime, formatRelativeDate } from '../../domain/dates/dateLabels';
 import { formatReminderOffset, formatRepeatRule, PRIORITY_LABELS } from '../../domain/tasks/taskLabels';
-import { Chip } from '../../ui/primitives/Chip';
 import { spacing } from '../../ui/theme/spacing';
 import { useSession } from '../session';
-import type { PickerName } from './QuickAddPickers';
+import { QuickAddChip, type QuickAddChipProps } from './QuickAddChip';
 import type { DraftState } from './useQuickAddDraft';
 
 const CHIPS = [
@@ -17,10 +16,8 @@ const CHIPS = [
   { name: 'parent', label: 'Parent', icon: 'corner-down-right' },
 ] as const;
 
-interface QuickAddChipsProps {
+interface QuickAddChipsProps extends Pick<QuickAddChipProps, 'onOpen' | 'onRemove'> {
   draft: DraftState;
-  onOpen: (name: PickerName) => void;
-  onRemove: (name: PickerName) => void;
 }
 
 export function QuickAddChips({ draft, onOpen, onRemove }: QuickAddChipsProps): ReactElement {
@@ -37,22 +34,15 @@ export function QuickAddChips({ draft, onOpen, onRemove }: QuickAddChipsProps): 
   };
   return (
     <View style={styles.chips}>
-      {CHIPS.map(({ name, label, icon }) => {
-        const value = values[name];
-        return value === null ? (
-          <Chip key={name} label={label} icon={icon} onPress={() => onOpen(name)} />
-        ) : (
-          <Chip
-            key={name}
-            label={value}
-            aria-label={`${label}, ${value}`}
-            icon={icon}
-            isSelected
-            onPress={() => onOpen(name)}
-            onRemove={() => onRemove(name)}
-          />
-        );
-      })}
+      {CHIPS.map((chip) => (
+        <QuickAddChip
+          key={chip.name}
+          {...chip}
+          value={values[chip.name]}
+          onOpen={onOpen}
+          onRemove={onRemove}
+        />
+      ))}
     </View>
   );
 }
