@@ -35,6 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         </View>
         <PressableBase
           label="Scan"
+          feedback="platform"
           onPress={() => openScan({ areaId: getQuickAddDefaults().areaId })}
           style={[styles.surface, styles.action]}
         >
@@ -42,6 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         </PressableBase>
         <PressableBase
           label="Add"
+          feedback="platform"
           onPress={() => openQuickAdd()}
           style={[styles.action, styles.primaryAction]}
         >

@@ -19,7 +19,7 @@ interface PressableBaseProps extends Omit<
   /** The name that a screen reader announces. */
   label: string;
   /**
-   * `highlight` tints a full-width row. `platform`, for a control whose own state changes, is Android's
+   * `highlight` tints a full-width row. `platform`, for the tab bar and on/off controls, is Android's
    * native ripple and dims on iOS. Neither mounts an animated component.
    */
   feedback?: 'scale' | 'highlight' | 'platform';

@@ -6,8 +6,10 @@ export function useIsScreenFocused(): boolean {
   const navigation = use(NavigationContext);
 
   function subscribeToFocus(onChange: () => void): () => void {
-    const removeFocusListener = navigation?.addListener('focus', onChange);
-    const removeBlurListener = navigation?.addListener('blur', onChange);
+    // A later task, so that the navigator's own update reaches the screen first.
+    const scheduleChange = (): void => void setTimeout(onChange);
+    const removeFocusListener = navigation?.addListener('focus', scheduleChange);
+    const removeBlurListener = navigation?.addListener('blur', scheduleChange);
     return () => {
       removeFocusListener?.();
       removeBlurListener?.();
