@@ -1,8 +1,10 @@
 // Usage: node .ci/checkProductionBundles.js <directory written by `expo export --source-maps`>
-// Fails when the iOS or Android bundle contains a module from dev/.
+// Fails when the iOS or Android bundle contains a module from dev/, or is larger with its assets than the limit.
 const assert = require('node:assert/strict');
-const { readdirSync, readFileSync } = require('node:fs');
+const { readdirSync, readFileSync, statSync } = require('node:fs');
 const path = require('node:path');
+
+const MAX_BYTE_COUNT = 7_000_000;
 
 /** An index map holds its sources in nested maps. */
 function listSources(sourceMap) {
@@ -17,6 +19,13 @@ function listBundledModules(bundleDirectory) {
     .flatMap(listSources);
 }
 
+function getExportByteCount(exportDirectory, platform) {
+  const metadata = JSON.parse(readFileSync(path.join(exportDirectory, 'metadata.json'), 'utf8'));
+  const { bundle, assets } = metadata.fileMetadata[platform];
+  const filePaths = [bundle, ...assets.map((asset) => asset.path)];
+  return filePaths.reduce((sum, filePath) => sum + statSync(path.join(exportDirectory, filePath)).size, 0);
+}
+
 const [exportDirectory] = process.argv.slice(2);
 
 for (const platform of ['ios', 'android']) {
@@ -26,5 +35,11 @@ for (const platform of ['ios', 'android']) {
 
   const devModulePaths = modulePaths.filter((modulePath) => modulePath.startsWith('/dev/'));
   assert.ok(devModulePaths.length === 0, `The ${platform} bundle contains ${devModulePaths.join(', ')}`);
-  console.log(`${platform}: ${modulePaths.length} modules, none from dev/`);
+
+  const byteCount = getExportByteCount(exportDirectory, platform);
+  assert.ok(
+    byteCount <= MAX_BYTE_COUNT,
+    `The ${platform} export has ${byteCount} bytes, more than ${MAX_BYTE_COUNT}`,
+  );
+  console.log(`${platform}: ${byteCount} bytes, ${modulePaths.length} modules, none from dev/`);
 }
