@@ -18,6 +18,7 @@ export function PreloadedSheet({
   footer,
   children,
 }: SheetProps): ReactElement {
+  // A rest object for the content's props would change with `isOpen` and render the content again.
   return (
     <SheetModal isOpen={isOpen} title={title} onClose={onClose} confirmClose={confirmClose}>
       <SheetScrollContent title={title} hasHeader={hasHeader} hasGutter={hasGutter} footer={footer}>
