@@ -41,7 +41,7 @@ export interface SheetModalProps extends SheetControlProps {
   children: ReactNode;
 }
 
-/** Presents on mount and dismisses on unmount. The library keeps the last content during the exit animation. */
+/** Opens once `isOpen` and closes on unmount. The library keeps the last content during the exit animation. */
 export function SheetModal({
   isOpen,
   title,
